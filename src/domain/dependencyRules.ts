@@ -1,0 +1,78 @@
+import { getFlagDependencies, getGraphFlag } from './dependencyGraph';
+import type { DependencyGraph } from './dependencyGraph';
+import { validateFlagIsActive } from './lifecycle';
+import type { Dependency } from './records';
+import { trimToNull, validateNote } from './text';
+import type { ValidationError } from './validationError';
+
+export type DependencyInput = Omit<Dependency, 'id'>;
+
+/**
+ * Returns the keys of the shortest cycle that "`fromFlagId` requires `toFlagId`" would close,
+ * starting and ending at `toFlagId`, or `null` if it closes none.
+ */
+export function findDependencyCycle(
+  graph: DependencyGraph,
+  fromFlagId: string,
+  toFlagId: string,
+): string[] | null {
+  // Breadth-first search backwards from `fromFlagId`. Iterating a Map also visits added entries.
+  const nextFlagIds = new Map<string, string | null>([[fromFlagId, null]]);
+  for (const flagId of nextFlagIds.keys()) {
+    if (flagId === toFlagId) break;
+    graph.dependenciesByToFlagId.get(flagId)?.forEach((dependency) => {
+      if (dependency.kind === 'requires' && !nextFlagIds.has(dependency.fromFlagId)) {
+        nextFlagIds.set(dependency.fromFlagId, flagId);
+      }
+    });
+  }
+  if (!nextFlagIds.has(toFlagId)) return null;
+
+  const cycleKeys: string[] = [];
+  let flagId: string | null | undefined = toFlagId;
+  while (flagId) {
+    cycleKeys.push(getGraphFlag(graph, flagId).key);
+    flagId = nextFlagIds.get(flagId);
+  }
+  cycleKeys.push(getGraphFlag(graph, toFlagId).key);
+  return cycleKeys;
+}
+
+/** Returns why the two flags cannot have this dependency, or `undefined` if they can. */
+export function findPairError(
+  graph: DependencyGraph,
+  input: DependencyInput,
+): ValidationError | undefined {
+  const field = 'otherFlagId';
+  const { fromFlagId, toFlagId, kind } = input;
+  const fromFlag = graph.flagsById.get(fromFlagId);
+  const toFlag = graph.flagsById.get(toFlagId);
+  if (!fromFlag || !toFlag) return { field, code: 'flag_required' };
+  if (fromFlagId === toFlagId) return { field, code: 'self_dependency' };
+
+  const [removedFlagError] = [fromFlag, toFlag].flatMap((flag) =>
+    validateFlagIsActive(flag, field),
+  );
+  if (removedFlagError) return removedFlagError;
+
+  const existing = getFlagDependencies(graph, fromFlagId).find(
+    (dependency) => dependency.fromFlagId === toFlagId || dependency.toFlagId === toFlagId,
+  );
+  if (existing && existing.kind !== kind) {
+    return { field, code: 'dependency_contradiction', existingKind: existing.kind };
+  }
+  if (existing && (kind === 'conflicts' || existing.toFlagId === toFlagId)) {
+    return { field, code: 'dependency_duplicate', existingKind: existing.kind };
+  }
+
+  const cycleKeys = kind === 'requires' ? findDependencyCycle(graph, fromFlagId, toFlagId) : null;
+  return cycleKeys ? { field, code: 'dependency_cycle', cycleKeys } : undefined;
+}
+
+export function validateDependency(
+  graph: DependencyGraph,
+  input: DependencyInput,
+): ValidationError[] {
+  const pairError = findPairError(graph, input);
+  return [...(pairError ? [pairError] : []), ...validateNote(trimToNull(input.note))];
+}

@@ -1,0 +1,21 @@
+/** Like `Map.groupBy`, which Hermes lacks. Each group keeps the order of `items`. */
+export function groupItems<Item, Key>(
+  items: Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  items.forEach((item) => {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  });
+  return groups;
+}
+
+/** `getKey` must return a different key for each item. */
+export function indexItems<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item> {
+  const index = new Map<Key, Item>();
+  items.forEach((item) => index.set(getKey(item), item));
+  return index;
+}

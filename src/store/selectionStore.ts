@@ -1,0 +1,22 @@
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+
+/** The flags picked for Compare or a packet, in the order picked. */
+export interface SelectionState {
+  selectedFlagIds: string[];
+  setSelectedFlagIds: (flagIds: string[]) => void;
+  toggleFlagId: (flagId: string) => void;
+}
+
+export function createSelectionStore(): StoreApi<SelectionState> {
+  return createStore((set) => ({
+    selectedFlagIds: [],
+    setSelectedFlagIds: (selectedFlagIds) => set({ selectedFlagIds }),
+    toggleFlagId: (flagId) =>
+      set(({ selectedFlagIds }) => ({
+        selectedFlagIds: selectedFlagIds.includes(flagId)
+          ? selectedFlagIds.filter((id) => id !== flagId)
+          : [...selectedFlagIds, flagId],
+      })),
+  }));
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../theme/useAppTheme';
+
+export function RowDivider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,77 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { ReactNode } from 'react';
+
+import { FORM_TEXT } from '../../constants/commonText';
+import type { FormStatus } from '../../hooks/useValidatedForm';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { ScreenLayout } from '../common/ScreenLayout';
+import { DialogFrame } from '../dialogs/DialogFrame';
+import { FormScrollColumn } from './FormScrollColumn';
+
+interface FormScreenProps {
+  title: string;
+  submitLabel: string;
+  form: FormStatus;
+  /** Leaves the screen once the form is saved. Defaults to going back. */
+  onSaved?: () => void;
+  /** Shown above the submit button. */
+  footerNote?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form with its submit button. Leaving with unsaved changes asks first. */
+export function FormScreen({
+  title,
+  submitLabel,
+  form,
+  onSaved,
+  footerNote,
+  children,
+}: FormScreenProps): ReactNode {
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(form.isDirty && !form.isSaved, ({ data }) => setBlockedAction(data.action));
+
+  // An effect, so that the guard above is already lifted when the screen leaves.
+  const leaveScreen = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
+  useEffect(() => {
+    if (form.isSaved) leaveScreen();
+  }, [form.isSaved]);
+
+  function discardChanges(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
+  return (
+    <ScreenLayout
+      title={title}
+      footer={
+        <>
+          {footerNote}
+          <ActionButton label={submitLabel} onPress={form.submit} isPending={form.isSaving} />
+        </>
+      }
+    >
+      <FormScrollColumn rejectedSubmitCount={form.rejectedSubmitCount}>{children}</FormScrollColumn>
+      {blockedAction && (
+        <DialogFrame
+          title={FORM_TEXT.discardTitle}
+          dismissLabel={FORM_TEXT.keepEditing}
+          onDismiss={() => setBlockedAction(null)}
+          confirmAction={{
+            label: FORM_TEXT.discard,
+            variant: 'danger',
+            onPress: () => discardChanges(blockedAction),
+          }}
+        >
+          <AppText color="textSecondary">{FORM_TEXT.discardMessage}</AppText>
+        </DialogFrame>
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,30 @@
+export const COMMON_TEXT = {
+  appName: 'FlagDocket',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  retry: 'Retry',
+  dismiss: 'Dismiss',
+  addFlag: 'Add flag',
+  addDecision: 'Add decision',
+  importCsv: 'Import CSV',
+  clearSearch: 'Clear search',
+  clearText: 'Clear text',
+  noOwner: 'No owner',
+  deletedFlag: 'deleted flag',
+  killSwitch: 'Kill switch',
+  keptOnPurpose: 'Kept on purpose',
+  noFlagsTitle: 'No flags yet',
+  noFlagsMessage: 'Add your first flag, or bring the list you already keep in a spreadsheet.',
+  writeFailed: 'Couldn’t save. Nothing was changed.',
+  storageFull: 'This phone is out of storage. Free some space, then retry.',
+} as const;
+
+export const FORM_TEXT = {
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you entered here hasn’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  noDate: 'None',
+} as const;

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+
+export function CompareScreen(): ReactNode {
+  return <ScreenLayout title="Compare" />;
+}

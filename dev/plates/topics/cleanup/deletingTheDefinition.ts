@@ -1,5 +1,6 @@
-import { drawArrow, drawBox, drawCircle, drawCrossMark, drawPath, drawText } from '../../drawing';
+import { drawArrow, drawBox, drawPath, drawText } from '../../drawing';
 import type { Shape, ShapeStyle } from '../../drawing';
+import { drawStatusBadge } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const FULL_PRICE = 20;
@@ -57,8 +58,7 @@ function drawDiagram(): Shape[] {
       { x: 119, y: 14, width: 120, height: 32 },
       { stroke: 'muted', isDashed: true },
     ),
-    drawCircle([239, 20], 10, { fill: 'failure' }),
-    drawCrossMark([239, 20], 'background'),
+    drawStatusBadge([239, 20], 10, false),
     drawText('deleted', [256, 20], { color: 'failure', isBold: true }),
     drawText('before: £18\neverywhere', [15, 29], { color: 'muted' }),
     drawPath('M 179 46 V 62', replyStyle),
@@ -99,11 +99,11 @@ const plate: PlateSource = {
   title: 'Deleting the definition first',
   body: [
     'Most flag libraries do not fail on an unknown key. They return the default written at the call site, usually chosen on the first day, when off was the cautious answer. Deleting a fully enabled flag can therefore be a silent rollback to code that has not run for months.',
-    'Callers need not even agree. In the drawing, an invented £2 discount has been on for a year when its definition is tidied away. The website was written later and defaults to true, so it goes on showing £18. Checkout and invoicing default to false and take £20. No exception is thrown, nothing was deployed, and caches spread the change over several minutes. Restoring the flag is quick only if its rules were kept, so prefer archiving to deletion.',
+    'Callers need not even agree. An invented £2 discount has been on for a year when its definition is tidied away. The website was written later and defaults to true, so it goes on showing £18. Checkout and invoicing default to false and take £20. No exception is thrown, nothing was deployed, and caches spread the change over several minutes. Restoring the flag is quick only if its rules were kept, so prefer archiving to deletion.',
   ].join('\n\n'),
   checks: [
     'Compare the default at each call site with the value now being served.',
-    'Raise an alert when any evaluation reports an unknown key.',
+    'Treat any evaluation that reports an unknown key as an error worth an alert.',
     'Try archiving and restoring a spare flag to learn what clients receive.',
   ],
   altText:

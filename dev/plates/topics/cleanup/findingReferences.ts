@@ -94,8 +94,8 @@ const plate: PlateSource = {
   id: 85,
   title: 'Finding every reference',
   body: [
-    "A search of the main repository finds the references that the author remembers. Over its life, a key is also copied into deployment settings, other teams' services, saved queries and the instructions that people follow at night. No compiler connects these to the flag.",
-    'An illustrative audit turns up 22 mentions, only nine of them in the repository. The others fail quietly. An alert filtered on the on variant stops receiving data once the label disappears, and so never fires again. A runbook sends the responder to a switch that does nothing. Search each system for the key in all its spellings, including the constant that wraps it and the upper-case environment variable. Rewrite alerts before the code ships, and leave historical records alone, since they explain old charts.',
+    'A search of the main repository finds the references that the author remembers. Over its life, a key is also copied into deployment settings, other teams’ services, saved queries and incident runbooks. No compiler connects these to the flag.',
+    'The audit sketched here turns up 22 mentions, only nine of them in the repository. The others fail quietly. An alert filtered on the on variant stops receiving data once the label disappears, and so never fires again. A runbook sends the responder to a switch that does nothing. Search each system for the key in all its spellings, including the constant that wraps it and the upper-case environment variable. Rewrite alerts before the code ships, and leave historical records alone, since they explain old charts.',
   ].join('\n\n'),
   checks: [
     'Export dashboards and alert rules as text and search the export.',

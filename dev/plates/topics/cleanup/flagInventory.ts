@@ -90,7 +90,7 @@ const plate: PlateSource = {
   id: 90,
   title: 'Flag inventory is a flow',
   body: [
-    "The number of flags in a system is a level, set by what flows in and how long it stays. Little's law gives the long-run average: arrival rate multiplied by mean lifetime. A team that adds three a week and keeps each for twenty weeks will carry sixty.",
+    'The number of flags in a system behaves like water in a tank, set by what flows in and how long it stays. Little’s law gives the long-run average: arrival rate multiplied by mean lifetime. A team that adds three a week and keeps each for twenty weeks will carry sixty.',
     'From that example starting point, removing just two a week adds 26 in half a year. A one-off purge lowers the level, but a twenty-week lifetime refills it. Cutting the mean lifetime to eight weeks brings it to 25 in the same half year and eventually to 24, with no fewer launches; the curve assumes that an eighth of the stock is removed each week. Track lifetime rather than rationing new flags, which only encourages unguarded releases. Count permanent switches separately, as they are meant never to drain.',
   ].join('\n\n'),
   checks: [
@@ -99,7 +99,7 @@ const plate: PlateSource = {
     'Record a removal only when the code is gone from production.',
   ],
   altText:
-    'A tank of 60 flags fills at three a week; beside it, the level rises to 86 with two removals a week, holds at 60 with three, or falls towards 24 with an eight-week lifetime.',
+    'A tank of 60 flags fills at three a week; beside it, the level rises to 86 with two removals a week, holds at 60 with three, or falls to 25 with an eight-week lifetime.',
   drawDiagram,
 };
 

@@ -106,10 +106,10 @@ const plate: PlateSource = {
   checks: [
     'Read the access log of each endpoint before removing it.',
     'Revoke credentials and stop schedules that served only this feature.',
-    "Decide whether the trial's data is to be exported, retained or erased.",
+    'Decide whether the trial’s data is to be exported, retained or erased.',
   ],
   altText:
-    "A dependency graph is cut at the flag's on branch; four nodes reachable only from it are marked for deletion, while shared price and tax modules stay.",
+    'A dependency graph is cut at the flag’s on branch; four nodes reachable only from it are marked for deletion, while shared price and tax modules stay.',
   drawDiagram,
 };
 

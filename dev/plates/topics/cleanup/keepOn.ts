@@ -97,7 +97,7 @@ const plate: PlateSource = {
     'With a plain condition, the first branch moves out and the second disappears. Compound conditions punish anyone who does that by habit. In the lower example, “true && inStock” reduces to inStock, so the else branch still serves every item that is sold out. Delete it and those orders are never scheduled, or are promised for today. Negated checks and early returns deserve the same care. Keep the tests of the on path, minus their flag set-up, and use them unchanged as the evidence that nothing moved.',
   ].join('\n\n'),
   checks: [
-    'Make sure that no rule, override or environment still serves off.',
+    'Hunt down any rule, override or environment that still serves off.',
     'Run the existing on-path tests against the simplified code.',
     'Expect flat error and latency charts across the release.',
   ],

@@ -7,6 +7,7 @@ import {
   drawText,
 } from '../../drawing';
 import type { Shape } from '../../drawing';
+import { drawDeleteIcon } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const SERVER_IS_OUTDATED = [false, false, false, false, false, true];
@@ -16,9 +17,8 @@ const SERVER_TOP = 134;
 function drawServer(isOutdated: boolean, index: number): Shape[] {
   const x = 39 + index * 54;
   const color = isOutdated ? 'failure' : 'safe';
-  const binIcon =
-    'm -9 -6 h 18 m -12 0 v -3 h 6 v 3 m -10 0 l 1.5 15 h 11 l 1.5 -15 m -9 4 v 7 m 4 -7 v 7';
-  const pencilIcon = 'm -8 8 l 1 -6 l 10 -10 l 5 5 l -10 10 Z m 9 -14 l 5 5';
+
+  const editIconPath = 'm -8 8 l 1 -6 l 10 -10 l 5 5 l -10 10 Z m 9 -14 l 5 5';
   return [
     drawArrow(
       [
@@ -35,9 +35,9 @@ function drawServer(isOutdated: boolean, index: number): Shape[] {
       color: isOutdated ? 'background' : 'muted',
       anchor: 'middle',
     }),
-    drawPath(`M ${x} ${SERVER_TOP + 37} ${isOutdated ? binIcon : pencilIcon}`, {
-      stroke: isOutdated ? 'background' : 'safe',
-    }),
+    isOutdated
+      ? drawDeleteIcon([x, SERVER_TOP + 37], 'background')
+      : drawPath(`M ${x} ${SERVER_TOP + 37} ${editIconPath}`, { stroke: 'safe' }),
   ];
 }
 
@@ -82,11 +82,11 @@ const plate: PlateSource = {
   id: 87,
   title: 'Never reuse a key',
   body: [
-    'A key is a contract with every build that has ever read it. Giving it a new meaning changes the contract for the builds you know about; any forgotten one keeps the original terms. All that travels between them is a name and the word true.',
-    'Imagine that bulk_mode once enabled a purge of old drafts and has been off for two years. A team borrows the name for bulk editing and releases to six servers, one of which misses the update. When the flag goes on, five offer the editor and the sixth starts deleting. Rolling back the code makes matters worse, since all six then hold the purge with the flag still on. A fresh key costs nothing and is ignored by old builds. Keep retired names on record so that they cannot be issued again.',
+    'Every build that has ever read a key keeps its own idea of what that key means. A new meaning reaches the builds you update; any forgotten one acts on the original. All that travels between them is a name and the word true.',
+    'In this invented case, bulk_mode once enabled a purge of old drafts and has been off for two years. A team borrows the name for bulk editing and releases to six servers, one of which misses the update. Once the flag is on, five offer the editor and the sixth starts deleting. Rolling back the code makes matters worse, since all six then hold the purge with the flag still on. A fresh key costs nothing and is ignored by old builds. Keep retired names on record so that they cannot be issued again.',
   ].join('\n\n'),
   checks: [
-    'Try to create a flag with an archived key and expect a refusal.',
+    'See whether your flag service lets an archived key be created again.',
     'Search version history for a proposed name before adopting it.',
     'Have every instance report its build before the first enablement.',
   ],

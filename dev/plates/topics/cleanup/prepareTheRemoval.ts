@@ -84,11 +84,11 @@ const plate: PlateSource = {
   id: 89,
   title: 'Prepare the removal with the flag',
   body: [
-    "Nobody will understand a flag's footprint better than its author does on the day it is added. That is the cheapest time to write the change that takes it out. Open the two together, and leave the second as a draft linked from the flag's record.",
-    "Writing the removal also reviews the design. If it touches fourteen files, the check is too scattered, and there is still time to gather it into one place. On the sample schedule, the draft is rebased and tested each week while exposure climbs, then merged after seven days at 100%. Its weakness is age: a check added later in another file causes no conflict and survives the merge. Have the draft delete the key's constant, so that any such newcomer breaks the build. A rejected feature needs the opposite draft.",
+    'Nobody will understand a flag’s footprint better than its author does on the day it is added. That is the cheapest time to write the change that takes it out. Open the two together, and leave the second as a draft linked from the flag’s record.',
+    'Writing the removal also reviews the design. If it touches fourteen files, the check is too scattered, and there is still time to gather it into one place. On the sample schedule, the draft is rebased and tested each week while exposure climbs, then merged after seven days at 100%. A draft can go out of date unnoticed: a check added later in another file causes no conflict and survives the merge. Have the draft delete the key’s constant, so that any such newcomer breaks the build. If the feature is rejected, redraft it to keep the off path.',
   ].join('\n\n'),
   checks: [
-    "Follow the link from the flag's record to an open removal change.",
+    'Follow the link from the flag’s record to an open removal change.',
     'Look at when that change last passed its tests.',
     'Block its merge until the final stage has held for the agreed time.',
   ],

@@ -75,8 +75,8 @@ const plate: PlateSource = {
   id: 81,
   title: 'The order of removal',
   body: [
-    'A flag lives in two places: the code that asks for it and the definition that answers. Take away the questions first. A definition that nobody reads is harmless, while a reader with no definition has to guess.',
-    "Merge the change that makes the winning path unconditional, release it, and then wait. The wait is the step that gets skipped, because the ticket looks finished once the merge is in. An old worker may run until its weekly restart, and a rollback for an unrelated bug can bring back yesterday's build with the flag check inside. Freeze the definition at its final value during this period. Archive it when no running version reads it and no version you might return to would.",
+    'A flag lives in two places: the code that asks for it and the definition that answers. Remove the code first. A definition that nobody reads is harmless, while a reader with no definition has to guess.',
+    'Merge the change that makes the winning path unconditional, release it, and then wait. The wait is the step that gets skipped, because the ticket looks finished once the merge is in. An old worker may run until its weekly restart, and a rollback for an unrelated bug can bring back yesterday’s build with the flag check inside. Freeze the definition at its final value during this period. Archive it once the check is gone from every running build and from any that you might roll back to.',
   ].join('\n\n'),
   checks: [
     'List the build on every instance, worker and scheduled job.',

@@ -28,14 +28,14 @@ function drawFragment(
   );
   const left = KEY_LEFT + precedingLength * KEY_CHARACTER_WIDTH + index * SEGMENT_PADDING;
   const width = value.length * KEY_CHARACTER_WIDTH + SEGMENT_PADDING;
-  const ribbon = [
+  const connectorCommands = [
     `M ${x - 46} 118`,
     `C ${x - 46} 146 ${left} 140 ${left} 168`,
     `h ${width}`,
     `C ${left + width} 140 ${x + 46} 146 ${x + 46} 118 Z`,
   ];
   return [
-    drawPath(ribbon.join(' '), { fill: color, fillOpacity: 0.25 }),
+    drawPath(connectorCommands.join(' '), { fill: color, fillOpacity: 0.25 }),
     drawText(origin, [x, 80], { color, anchor: 'middle' }),
     drawBox(
       expression,
@@ -86,8 +86,8 @@ const plate: PlateSource = {
   id: 86,
   title: 'Keys built at run time',
   body: [
-    'Text search can find only a key that is written down whole. When code assembles one from a prefix and some variables, the full name exists for a moment in memory and nowhere in the repository. Tools that hunt for unused flags will confidently list it.',
-    'Consider a key such as pay.wallet.de, made from a literal, a payment method held in the database and the country of the request. Searching for it returns nothing, yet every German wallet payment depends on it. Search for fragments as well, and read each call whose argument is not a constant. The lasting cure is a table that maps the permitted cases to complete, literal keys. Often one flag will do, with the country passed as a targeting attribute instead of spliced into the name.',
+    'Text search can find only a key that is written down whole. When code assembles one from a prefix and some variables, the full name exists for a moment in memory and nowhere in the repository. Tools that hunt for unused flags will wrongly report it as safe to delete.',
+    'The key pay.wallet.de, for instance, is made from a fixed prefix, a payment method held in the database and the country of the request. Searching for it returns nothing, yet every German wallet payment depends on it. Search for fragments as well, and read each call whose argument is not a constant. The lasting cure is a table that maps the permitted cases to complete, literal keys. Often one flag will do, with the country passed as a targeting attribute instead of spliced into the name.',
   ].join('\n\n'),
   checks: [
     'Compare the keys evaluated in production with those found in the source.',

@@ -83,7 +83,7 @@ const plate: PlateSource = {
   ].join('\n\n'),
   checks: [
     'Query for customers who were served both flags on the same day.',
-    'Force both on in staging and see which one the code prefers.',
+    'Force both on for a test customer to learn which one the code prefers.',
     'Look for a scheduled change that overlaps the other flag’s dates.',
   ],
   altText:

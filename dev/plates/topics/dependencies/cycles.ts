@@ -5,11 +5,11 @@ import {
   drawCircle,
   drawLine,
   drawPath,
-  drawRectangle,
   drawText,
   getPolarPoint,
 } from '../../drawing';
 import type { Point, Shape } from '../../drawing';
+import { drawPadlock } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const RING_CENTER: Point = [112, 124];
@@ -67,17 +67,12 @@ function drawChainNode(name: string, index: number): Shape[] {
 }
 
 function drawDiagram(): Shape[] {
-  const [centerX, centerY] = RING_CENTER;
+  const [centerX] = RING_CENTER;
   return [
     ...FLAG_NAMES.flatMap(drawCycleNode),
-    drawPath(`M ${centerX - 7} ${centerY - 6} v -6 a 7 7 0 0 1 14 0 v 6`, {
-      stroke: 'failure',
-      strokeWidth: 2.5,
-    }),
-    drawRectangle({ x: centerX - 12, y: centerY - 6, width: 24, height: 19 }, { fill: 'failure' }),
-    drawCircle([centerX, centerY + 3], 2.5, { fill: 'background' }),
-    drawText('false\nlink', [14, 68], { color: 'subject' }),
-    drawText('requires', [168, 68], { color: 'failure' }),
+    drawPadlock(RING_CENTER, 'failure'),
+    drawText('false\nlink', [14, 62], { color: 'subject' }),
+    drawText('requires', [160, 58], { color: 'failure' }),
     drawText('each waits for the next', [centerX, 218], { anchor: 'middle', color: 'failure' }),
     drawLine(
       [
@@ -100,9 +95,9 @@ const plate: PlateSource = {
     'Usually one of the links is false. Ask of each, “What breaks if this is on and that is off?” If tax is merely invisible without the new basket, it does not require it, and dropping that link leaves an order: tax, prices, basket. When every link survives the question, either the three are one feature and should share a flag, or they all rely on a common piece that deserves its own.',
   ].join('\n\n'),
   checks: [
-    'Export the live prerequisites and confirm that they sort into an order.',
+    'Sort the live prerequisites into an enable order; any left over are caught in a loop or behind one.',
     'Include conditions written in code when you search for loops.',
-    'In a test project, find out what your evaluator does with a circular rule.',
+    'Save a circular rule on spare flags and watch what your evaluator does.',
   ],
   altText:
     'Three flags require one another in a ring around a padlock; beside it, with the false link dropped, they form a chain that starts with tax.',

@@ -89,7 +89,7 @@ const plate: PlateSource = {
   title: 'Diamonds: two routes to one flag',
   body: [
     'A diamond forms when a flag has two prerequisites that share a third. Checkout requires wallet and address, and both require the vault that stores customer details. No arrow leads back to where it began, so this is not a cycle, and FlagDocket accepts it. Nor is it redundancy: losing vault closes both routes together.',
-    'The catch is that vault gets evaluated once along each route. Given the same identifier and the same rules, the answers match. Let wallet ask by user and address ask by device, and a 50% rollout becomes two independent coin tosses. A quarter of visitors pass both, a quarter pass neither, and half end up with their card in one store and their address in another. Resolve the shared prerequisite a single time, with one agreed identifier, and give that result to both branches.',
+    'The catch is that vault gets evaluated once along each route. Given the same identifier and the same rules, the answers match. Let wallet ask by user and address ask by device, and a 50% rollout becomes two independent coin tosses. Only a quarter of visitors pass both and get checkout, a quarter pass neither, and half end up with their card in one store and their address in another. Resolve the shared prerequisite a single time, with one agreed identifier, and give that result to both branches.',
   ].join('\n\n'),
   checks: [
     'Compare the identifier that each branch sends for the shared flag.',

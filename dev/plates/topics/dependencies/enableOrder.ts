@@ -1,49 +1,12 @@
 import { drawArrow, drawCircle, drawRectangle, drawText } from '../../drawing';
-import type { Point, Shape, ShapeStyle } from '../../drawing';
+import type { Point, Shape } from '../../drawing';
 import type { PlateSource } from '../../plateSource';
+import { SEARCH_FLAGS, drawLink, getDepth, getPrerequisites } from '../../searchFlagGraph';
+import type { FlagNode } from '../../searchFlagGraph';
 
-export interface FlagNode {
-  name: string;
-  prerequisites: string[];
-  /** Position across the graph: -1 and 1 are its sides, 0 is its centre line. */
-  lane: number;
-}
-
-/** Example graph, in topological order. */
-export const SEARCH_FLAGS: FlagNode[] = [
-  { name: 'schema', prerequisites: [], lane: 0 },
-  { name: 'index', prerequisites: ['schema'], lane: -1 },
-  { name: 'api', prerequisites: ['schema'], lane: 1 },
-  { name: 'ranking', prerequisites: ['index'], lane: -1 },
-  { name: 'filters', prerequisites: ['index', 'api'], lane: 1 },
-  { name: 'page', prerequisites: ['ranking', 'filters'], lane: 0 },
-];
 const WAVE_COUNT = 4;
 const WAVE_PITCH = 83;
 const NODE_RADIUS = 15;
-
-export function getPrerequisites(flag: FlagNode): FlagNode[] {
-  return SEARCH_FLAGS.filter(({ name }) => flag.prerequisites.includes(name));
-}
-
-/** Returns the number of links in the longest chain of prerequisites below `flag`. */
-export function getDepth(flag: FlagNode): number {
-  return Math.max(-1, ...getPrerequisites(flag).map(getDepth)) + 1;
-}
-
-/** Draws an arrow between two node centres, shortened by `inset` at each end. */
-export function drawLink(from: Point, to: Point, inset: number, style: ShapeStyle): Shape {
-  const scale = inset / Math.hypot(to[0] - from[0], to[1] - from[1]);
-  const offsetX = (to[0] - from[0]) * scale;
-  const offsetY = (to[1] - from[1]) * scale;
-  return drawArrow(
-    [
-      [from[0] + offsetX, from[1] + offsetY],
-      [to[0] - offsetX, to[1] - offsetY],
-    ],
-    style,
-  );
-}
 
 function getCenter(flag: FlagNode): Point {
   return [54.5 + getDepth(flag) * WAVE_PITCH, 116 + flag.lane * 40];

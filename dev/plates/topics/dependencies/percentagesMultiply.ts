@@ -126,7 +126,7 @@ const plate: PlateSource = {
   ].join('\n\n'),
   checks: [
     'Measure the share of users actually served, and compare it with the product.',
-    'Find out whether the two flags hash with different salts.',
+    'Read both flags’ salts, since the multiplication holds only if they differ.',
     'Recalculate each dependent’s load before raising a prerequisite.',
   ],
   altText:

@@ -132,7 +132,7 @@ const plate: PlateSource = {
   title: 'How far one prerequisite reaches',
   body: [
     'Turning off a prerequisite stops the flags that require it, then the flags that require those, out to the end of every chain. The new login in this example has three direct dependents. Five more stand behind them and another five behind those, so one switch halts thirteen features. The owner of audit may never have heard of the flag that just disabled it.',
-    'Work out the reach by following requires links backwards, one ring at a time, counting each flag once even if two routes lead to it. FlagDocket’s dependency count covers only a flag’s own links, so a small number there can front a large tree. Weigh what you find by traffic and revenue. When rolling a flag back would do more harm than the faults it guards against, give its risky part a narrower switch that nothing else requires.',
+    'Work out the reach by following requires links backwards, one ring at a time, counting each flag once even if two routes lead to it. FlagDocket’s dependency count covers only a flag’s own links, so a small number there can hide a large tree. Weigh what you find by traffic and revenue. When rolling a flag back would do more harm than the faults it guards against, give its risky part a narrower switch that nothing else requires.',
   ].join('\n\n'),
   checks: [
     'Keep the full list of dependents and their owners in the rollback runbook.',

@@ -1,15 +1,15 @@
 import { drawCircle, drawCrossMark, drawRectangle, drawText } from '../../drawing';
 import type { ColorName, Point, Shape } from '../../drawing';
 import type { PlateSource } from '../../plateSource';
-import { SEARCH_FLAGS, drawLink, getDepth, getPrerequisites } from './enableOrder';
-import type { FlagNode } from './enableOrder';
+import { SEARCH_FLAGS, drawLink, getDepth, getPrerequisites } from '../../searchFlagGraph';
+import type { FlagNode } from '../../searchFlagGraph';
 
 const NODE_RADIUS = 7;
 const LEVEL_HEIGHT = 38;
 const BASE_Y = 181;
 const TOP_DEPTH = Math.max(...SEARCH_FLAGS.map(getDepth));
 const STEP_CENTERS_X = [41, 106, 171, 236];
-const WRONG_ORDER_X = 312;
+const INVALID_ORDER_X = 312;
 
 function getCenter(flag: FlagNode, centerX: number): Point {
   return [centerX + flag.lane * 15, BASE_Y - getDepth(flag) * LEVEL_HEIGHT];
@@ -50,12 +50,12 @@ function drawRemovalStep(centerX: number, stepIndex: number): Shape[] {
   ];
 }
 
-function drawWrongOrder(): Shape[] {
+function drawInvalidOrder(): Shape[] {
   return SEARCH_FLAGS.flatMap((flag) => {
-    const center = getCenter(flag, WRONG_ORDER_X);
+    const center = getCenter(flag, INVALID_ORDER_X);
     if (getDepth(flag) === 0) return [drawCrossMark(center)];
     return [
-      ...drawLinks(flag, WRONG_ORDER_X, 'failure'),
+      ...drawLinks(flag, INVALID_ORDER_X, 'failure'),
       drawCircle(center, NODE_RADIUS, { stroke: 'failure' }),
     ];
   });
@@ -73,13 +73,13 @@ function drawDiagram(): Shape[] {
       { x: 276, y: 11, width: 72, height: 218 },
       { fill: 'failure', fillOpacity: 0.12, cornerRadius: 8 },
     ),
-    drawText('schema\nfirst', [WRONG_ORDER_X, 28], {
+    drawText('schema\nfirst', [INVALID_ORDER_X, 28], {
       anchor: 'middle',
       color: 'failure',
       isBold: true,
     }),
-    ...drawWrongOrder(),
-    drawText(`${SEARCH_FLAGS.length - 1} left\nblocked`, [WRONG_ORDER_X, 211], {
+    ...drawInvalidOrder(),
+    drawText(`${SEARCH_FLAGS.length - 1} left\nblocked`, [INVALID_ORDER_X, 211], {
       anchor: 'middle',
       color: 'failure',
     }),
@@ -91,7 +91,7 @@ const plate: PlateSource = {
   title: 'Remove dependents first',
   body: [
     'Withdrawing linked features runs their launch backwards. Start with a flag that no other flag requires, remove it, and look again. For this search project that means page, then ranking and filters, then index and api, with schema last. Every intermediate state is one that already worked on the way up.',
-    'Age tempts people to begin at the wrong end, because the foundation is the oldest flag and tops any stale list. Delete its definition while rules still refer to it and many evaluators treat the prerequisite as failed, switching off the five flags above. There is one sound shortcut. If the foundation is staying on for good, make its code unconditional and take it out of its dependents’ rules; after that it can go early. Before you record a cleanup, FlagDocket names the active flags that still require the one being removed.',
+    'Age tempts people to begin at the wrong end, because the foundation is the oldest flag and often has the highest stale score. Delete its definition while rules still refer to it and many evaluators treat the prerequisite as failed, switching off the five flags above. There is one sound shortcut. If the foundation is staying on for good, make its code unconditional and take it out of its dependents’ rules; after that it can go early. Before you record a cleanup, FlagDocket names the active flags that still require the one being removed.',
   ].join('\n\n'),
   checks: [
     'Search the live rules of every environment for the key you are removing.',

@@ -1,12 +1,6 @@
-import {
-  drawBox,
-  drawCircle,
-  drawLine,
-  drawRectangle,
-  drawText,
-  getPolarPoint,
-} from '../../drawing';
+import { drawBox, drawCircle, drawLine, drawRectangle, drawText } from '../../drawing';
 import type { Point, Shape, ShapeStyle } from '../../drawing';
+import { drawLamp } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const WIRE_Y = 68;
@@ -94,16 +88,7 @@ function drawDiagram(): Shape[] {
     ),
     ...drawSwitch(100, 'wallet', 'prerequisite', false),
     ...drawSwitch(216, 'one_tap', 'dependent', true),
-    drawCircle(OUTPUT_CENTER, 20, { stroke: 'muted', fill: 'panel' }),
-    ...[45, 135].map((degrees) =>
-      drawLine(
-        [
-          getPolarPoint(OUTPUT_CENTER, 20, degrees),
-          getPolarPoint(OUTPUT_CENTER, 20, degrees + 180),
-        ],
-        { stroke: 'muted' },
-      ),
-    ),
+    drawLamp(OUTPUT_CENTER, 20, false),
     drawText('feature', [310, 24], { anchor: 'middle', color: 'muted' }),
     ...ROW_LABELS.map((label, index) => drawText(label, [18, FIRST_ROW_Y + index * ROW_PITCH])),
     drawLine(

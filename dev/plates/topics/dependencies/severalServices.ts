@@ -55,7 +55,7 @@ function drawCallChain(top: number, isDecisionForwarded: boolean): Shape[] {
       ),
       drawText(name, [centerX, top + 14], { anchor: 'middle', isBold: true }),
       drawBox(
-        isEvaluating ? `sees ${value}` : `told ${value}`,
+        isEvaluating ? `sees ${value}` : `uses ${value}`,
         { x: x + 6, y: top + 28, width: 64, height: 20 },
         { ...(isEvaluating ? { fill: valueColor } : { stroke: valueColor }), cornerRadius: 10 },
       ),

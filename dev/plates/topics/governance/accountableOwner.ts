@@ -68,7 +68,7 @@ const plate: PlateSource = {
   title: 'One accountable owner',
   body: [
     'Many people work on a flag, but one should answer for it. Product chooses which behaviour stays, QA tests both paths and operations may switch it off at night. The owner need not do any of those jobs; the owner notices when one has not been done and gets it moving.',
-    'Shared ownership holds up during a launch, while everyone is watching, and fails at cleanup, when each party assumes that another has the ticket. A checkout flag owned by “web and payments” can sit at 100% for a year with both teams acting in good faith. Put one person in the Owner field and their group in Team, so that there is someone to ask and somewhere to turn during a holiday. FlagDocket adds 5 points for an empty Owner field, but any text clears them, including the name of someone who has left.',
+    'Shared ownership holds up during a launch, while everyone is watching, and fails at cleanup, when each party assumes that another has the ticket. A checkout flag owned by “web and payments” can sit at 100% for a year with both teams acting in good faith. Put one person in the Owner field and their group in Team, so that there is someone to ask and somewhere to turn during a holiday. FlagDocket adds 5 to the stale score for an empty Owner field, but any text clears that, including the name of someone who has left.',
   ].join('\n\n'),
   checks: [
     'Ask the named owner whether they know that the flag is theirs.',

@@ -78,10 +78,10 @@ const plate: PlateSource = {
   title: 'Who may change what',
   body: [
     'Editing a production flag alters what customers get, without passing through code review or the build. Rights should therefore narrow as the audience widens. In one workable policy, any engineer edits development, QA also controls staging, and production is split by direction: whoever is on call may reduce exposure alone, while an increase takes the owner and an approver.',
-    'The split keeps the protective move quick. It needs exceptions where going back is the dangerous direction, such as a half-finished data migration. Count targeting rules, shared segments and automation tokens as well, since a person barred from the percentage may reach the same users by editing a segment. FlagDocket has no sign-in or permission levels, and the role on a decision is simply what was entered. Enforcement belongs in the system that serves the flags.',
+    'The split keeps the protective move quick. It needs exceptions where going back is the dangerous direction, such as a half-finished data migration. Count targeting rules, shared segments and automation tokens as well, since a person barred from the percentage may reach the same users by editing a segment. FlagDocket has no sign-in or permission levels, and the role on a decision is simply what was entered. Only your flag service can enforce these rights.',
   ].join('\n\n'),
   checks: [
-    'With a QA account, try to edit a harmless production flag and expect a refusal.',
+    'With a QA account, try to edit a harmless production flag; the attempt should fail.',
     'Confirm that everyone on the on-call rota can reduce a rollout unaided.',
     'List the automation tokens that can write to production, and who holds each.',
   ],

@@ -63,7 +63,7 @@ const plate: PlateSource = {
   ].join('\n\n'),
   checks: [
     'Find the matching change in the flag service’s own history.',
-    'Make sure that an alert watches the condition for reversing.',
+    'Set an alert on the condition for reversing.',
     'Give the entry to someone who missed the discussion and see what they still have to ask.',
   ],
   altText:

@@ -8,6 +8,7 @@ import {
   drawText,
 } from '../../drawing';
 import type { Shape } from '../../drawing';
+import { drawPadlock } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const ROUTE_Y = 88;
@@ -22,9 +23,7 @@ function drawBypass(): Shape[] {
   return [
     drawBox('on call', { x: 16, y: ROUTE_Y - 14, width: 68, height: 28 }, { stroke: 'line' }),
     drawPath(`M 88 ${ROUTE_Y} H 160 M 198 ${ROUTE_Y} H 256`, { stroke: 'muted', isDashed: true }),
-    drawPath(`M 171 ${ROUTE_Y - 6} v -6 a 8 8 0 0 1 16 0 v 6`, { strokeWidth: 2.5 }),
-    drawRectangle({ x: 165, y: ROUTE_Y - 7, width: 28, height: 21 }, { fill: 'line' }),
-    drawCircle([179, ROUTE_Y + 3], 3, { fill: 'background' }),
+    drawPadlock([179, ROUTE_Y], 'line'),
     drawText('usual approval', [179, ROUTE_Y + 26], { anchor: 'middle', color: 'muted' }),
     drawBox('flag off', { x: 260, y: ROUTE_Y - 14, width: 80, height: 28 }, { fill: 'safe' }),
     drawPath('M 50 72 C 70 24 268 24 297 67', { stroke: 'subject', strokeWidth: 2 }),
@@ -82,7 +81,7 @@ const plate: PlateSource = {
   ].join('\n\n'),
   checks: [
     'Rehearse a request out of hours and note who is notified.',
-    'Confirm that the timer also removes rights from a session that is already open.',
+    'Leave a session open past the timer and see that it has lost the rights.',
     'Match every use in the last quarter to a completed review.',
   ],
   altText:

@@ -17,7 +17,7 @@ const KEY_PARTS: { text: string; note: string; color: ColorName; isNoteAbove: bo
 ];
 const KEY = KEY_PARTS.map(({ text }) => text).join('.');
 const KEY_X = 179 - (KEY.length * CHARACTER_WIDTH) / 2;
-const POOR_KEYS = [
+const AMBIGUOUS_KEYS = [
   { key: 'new_flow', problem: 'new until when?' },
   { key: 'no_hide_tax', problem: 'on means what?' },
   { key: 'ticket_4127', problem: 'needs a lookup' },
@@ -52,7 +52,7 @@ function drawKeyParts(): Shape[] {
 }
 
 function drawDiagram(): Shape[] {
-  const poorKeyRows = POOR_KEYS.flatMap(({ key, problem }, index) => {
+  const ambiguousKeyRows = AMBIGUOUS_KEYS.flatMap(({ key, problem }, index) => {
     const y = 159 + index * 25;
     return [
       drawCrossMark([34, y]),
@@ -68,7 +68,7 @@ function drawDiagram(): Shape[] {
   return [
     ...drawKeyParts(),
     drawRectangle({ x: 16, y: 141, width: 326, height: 86 }, { fill: 'panel', cornerRadius: 8 }),
-    ...poorKeyRows,
+    ...ambiguousKeyRows,
   ];
 }
 
@@ -82,7 +82,7 @@ const plate: PlateSource = {
   checks: [
     'Compare the key in the code, the flag service and this register, character by character.',
     'Show a colleague the key alone and ask what on does.',
-    'Make sure that logs and metric labels do not truncate it.',
+    'Find the longest key in logs and metric labels, and see that it is not cut short.',
   ],
   altText:
     'The key checkout.address_lookup.v2 is bracketed into area, behaviour and generation, above three poor keys and the question each leaves open.',

@@ -14,7 +14,7 @@ import type { PlateSource } from '../../plateSource';
 
 const HARMFUL_INDICES = [2, 7, 9];
 const REQUEST_COUNT = 12;
-const ROAD_Y = 164;
+const LANE_Y = 164;
 const BARRIER_LENGTH = 58;
 
 function drawBarrier(pivot: Point, degrees: number): Shape[] {
@@ -33,7 +33,7 @@ function drawBarrier(pivot: Point, degrees: number): Shape[] {
   ];
 }
 
-function drawRoad(left: number, getPosition: (index: number) => Point): Shape[] {
+function drawRequestLane(left: number, getPosition: (index: number) => Point): Shape[] {
   const requests = Array.from({ length: REQUEST_COUNT }, (_, index) =>
     HARMFUL_INDICES.includes(index)
       ? drawCrossMark(getPosition(index))
@@ -41,10 +41,10 @@ function drawRoad(left: number, getPosition: (index: number) => Point): Shape[] 
   );
   return [
     drawRectangle(
-      { x: left, y: ROAD_Y - 22, width: 154, height: 44 },
+      { x: left, y: LANE_Y - 22, width: 154, height: 44 },
       { fill: 'panel', cornerRadius: 0 },
     ),
-    drawPath(`M ${left} ${ROAD_Y - 22} h 154 m 0 44 h -154`, { stroke: 'muted', strokeWidth: 1 }),
+    drawPath(`M ${left} ${LANE_Y - 22} h 154 m 0 44 h -154`, { stroke: 'muted', strokeWidth: 1 }),
     ...requests,
   ];
 }
@@ -73,15 +73,15 @@ function drawDiagram(): Shape[] {
     drawText('good', [28, 22], { color: 'muted' }),
     drawCrossMark([18, 38]),
     drawText('harmful', [28, 38], { color: 'muted' }),
-    ...drawRoad(14, (index) => [24 + index * 10.5, ROAD_Y + (index % 2 === 0 ? -9 : 9)]),
+    ...drawRequestLane(14, (index) => [24 + index * 10.5, LANE_Y + (index % 2 === 0 ? -9 : 9)]),
     drawArrow([
-      [148, ROAD_Y],
-      [164, ROAD_Y],
+      [148, LANE_Y],
+      [164, LANE_Y],
     ]),
     ...drawBarrier([84, 131], 72),
-    ...drawRoad(190, (index) => [
+    ...drawRequestLane(190, (index) => [
       214 + Math.floor(index / 3) * 13,
-      ROAD_Y + ((index % 3) - 1) * 13,
+      LANE_Y + ((index % 3) - 1) * 13,
     ]),
     ...drawBarrier([268, 131], 180),
     drawText('harm gets through', [91, 204], { color: 'failure', anchor: 'middle' }),
@@ -95,13 +95,13 @@ const plate: PlateSource = {
   id: 22,
   title: 'Fail open or fail closed',
   body: [
-    'When a switch cannot be read and no saved value exists, the code must still choose. Failing open lets the work proceed; failing closed refuses it. The words come from gates, and mean the reverse for a circuit breaker, so write down the behaviour itself.',
+    'When a switch cannot be read and no saved value exists, the code must still choose. Failing open lets the work proceed; failing closed refuses it. An open circuit breaker blocks calls, though, so the words get confused: write down the behaviour itself.',
     'Neither is safe in general. In a ten-minute outage at an assumed 60 requests a minute, one choice admits 600 requests that you could not have stopped and the other turns 600 away. For product search, refusal is the greater harm. For automatic payouts, a delay can be made up and a wrong transfer perhaps cannot. Decide per switch by asking which mistake can be repaired, and beware of one shared error handler that returns the same answer for them all.',
   ].join('\n\n'),
   checks: [
     'Start an instance with no saved values and no route to the flag service.',
     'Put a short timeout on the lookup, so that a hang becomes a decision.',
-    'Raise an alert while defaults are being served.',
+    'Tell whoever is responding when defaults are being served.',
   ],
   altText:
     'One flag outage leads to two gates: an open one passes good and harmful requests alike, and a closed one holds them all back.',

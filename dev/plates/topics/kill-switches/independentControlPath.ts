@@ -1,30 +1,19 @@
 import {
   drawArrow,
   drawBox,
-  drawCircle,
   drawCrossMark,
   drawPath,
   drawRectangle,
   drawText,
 } from '../../drawing';
-import type { Point, Shape } from '../../drawing';
+import type { Shape } from '../../drawing';
+import { drawDatabase, drawPerson } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const MAIN_Y = 92;
 const OVERRIDE_Y = 196;
 const OPERATOR_X = 40;
 const FEATURE_X = 304;
-
-function drawDatabase([x, y]: Point): Shape[] {
-  return [
-    drawPath(`M ${x - 22} ${y - 18} a 22 7 0 0 1 44 0 v 36 a 22 7 0 0 1 -44 0 Z`, {
-      fill: 'failure',
-    }),
-    ...[-18, -6, 6].map((offset) =>
-      drawPath(`M ${x - 22} ${y + offset} a 22 7 0 0 0 44 0`, { stroke: 'background' }),
-    ),
-  ];
-}
 
 function drawDiagram(): Shape[] {
   return [
@@ -40,8 +29,7 @@ function drawDiagram(): Shape[] {
       },
     ),
     drawText('fails together', [90, 30], { color: 'failure', isBold: true }),
-    drawCircle([OPERATOR_X, MAIN_Y - 11], 8),
-    drawPath(`M ${OPERATOR_X - 14} ${MAIN_Y + 17} v -3 a 14 14 0 0 1 28 0 v 3 Z`),
+    drawPerson([OPERATOR_X, MAIN_Y], 28),
     drawText('operator', [OPERATOR_X, 60], { anchor: 'middle' }),
     drawArrow([
       [58, MAIN_Y],
@@ -57,7 +45,7 @@ function drawDiagram(): Shape[] {
     }),
     drawCrossMark([168, MAIN_Y]),
     drawCrossMark([250, MAIN_Y]),
-    ...drawDatabase([208, MAIN_Y]),
+    drawDatabase([208, MAIN_Y], { width: 44, height: 36, segmentCount: 3 }, { fill: 'failure' }),
     drawText('main database\nholds the flag', [208, 135], { anchor: 'middle' }),
     drawBox(
       'report',

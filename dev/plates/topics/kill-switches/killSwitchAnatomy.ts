@@ -4,12 +4,12 @@ import {
   drawBox,
   drawCircle,
   drawLine,
-  drawPath,
   drawSector,
   drawText,
   getPolarPoint,
 } from '../../drawing';
 import type { Point, Shape } from '../../drawing';
+import { drawPerson } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const GAUGE_CENTER: Point = [58, 82];
@@ -51,8 +51,7 @@ function drawDiagram(): Shape[] {
       { stroke: 'muted' },
     ),
     ...drawPartLabel(2, 'authority', [136, 24]),
-    drawCircle([173, 53], 8),
-    drawPath('M 158 82 v -3 a 15 15 0 0 1 30 0 v 3 Z'),
+    drawPerson([173, 64], 29),
     drawText('whoever is on call', [198, 66]),
     drawArrow(
       [

@@ -13,7 +13,7 @@ const TARGET_MINUTES = 10;
 const BAR_HEIGHT = 26;
 const BAR_TOP = { first: 54, second: 144 };
 const STEPS: { name: string; first: number; second: number; color: ColorName }[] = [
-  { name: 'page', first: 3, second: 3, color: 'muted' },
+  { name: 'respond', first: 3, second: 3, color: 'muted' },
   { name: 'sign in', first: 6, second: 1, color: 'subject' },
   { name: 'find', first: 4, second: 1, color: 'subject' },
   { name: 'apply', first: 2, second: 2, color: 'muted' },
@@ -38,7 +38,7 @@ function drawStep(step: (typeof STEPS)[number], index: number): Shape[] {
   const top = BAR_TOP.first + BAR_HEIGHT;
   const bottom = BAR_TOP.second;
   const middle = (top + bottom) / 2;
-  const ribbon = [
+  const connectorCommands = [
     `M ${firstLeft} ${top} C ${firstLeft} ${middle} ${secondLeft} ${middle} ${secondLeft} ${bottom}`,
     `H ${secondRight} C ${secondRight} ${middle} ${firstRight} ${middle} ${firstRight} ${top} Z`,
   ];
@@ -51,7 +51,7 @@ function drawStep(step: (typeof STEPS)[number], index: number): Shape[] {
     );
   });
   return [
-    drawPath(ribbon.join(' '), { fill: step.color, fillOpacity: 0.22 }),
+    drawPath(connectorCommands.join(' '), { fill: step.color, fillOpacity: 0.22 }),
     ...bars,
     drawText(step.name, [(firstLeft + firstRight) / 2, BAR_TOP.first - 11], {
       color: step.color,
@@ -90,7 +90,7 @@ const plate: PlateSource = {
   id: 29,
   title: 'Drilling a kill switch',
   body: [
-    'Until someone has used a switch against the clock, its response time is a guess. Announce a quiet window, agree when to abort, and page the person on call rather than the author. An observer notes the time at each milestone, from the alert to proof that users are getting the fallback.',
+    'Until someone has used a switch against the clock, its response time is a guess. Announce a quiet window, agree when to abort, and alert the duty engineer rather than the author. An observer notes the time at each milestone, from the alert to proof that users are getting the fallback.',
     'In the sample results, the first drill took 18 minutes against a target of 10. Applying the change accounted for only two. Ten were spent recovering an expired login and choosing between similarly named keys, so faster infrastructure would hardly have helped. Standing access, a link in the alert and a saved graph halved the total. Repeat the exercise when the rota or the tooling changes, and finish each one by restoring the feature.',
   ].join('\n\n'),
   checks: [
@@ -99,7 +99,7 @@ const plate: PlateSource = {
     'Assign an owner to the longest interval.',
   ],
   altText:
-    'Two drill timelines are divided into page, sign in, find, apply and verify; shorter sign-in, find and verify steps cut 18 minutes to 9, inside a 10-minute target.',
+    'Two drill timelines are divided into respond, sign in, find, apply and verify; shorter sign-in, find and verify steps cut 18 minutes to 9, inside a 10-minute target.',
   drawDiagram,
 };
 

@@ -1,8 +1,9 @@
 import { drawArrowhead, drawCircle, drawPath, drawText, getPolarPoint } from '../../drawing';
 import type { ColorName, Point, Shape } from '../../drawing';
+import { drawPerson } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
-const STATE_RADIUS = 25;
+const STATE_RADIUS = 27;
 const ON: Point = [66, 76];
 const OFF: Point = [66, 178];
 const CLOSED: Point = [244, 72];
@@ -40,8 +41,7 @@ function drawDiagram(): Shape[] {
     ...drawState('off', OFF, 'failure'),
     ...drawTransition(ON, OFF, 45),
     ...drawTransition(OFF, ON, 45),
-    drawCircle([66, 119], 6, { fill: 'subject' }),
-    drawPath('M 55 141 v -3 a 11 11 0 0 1 22 0 v 3 Z', { fill: 'subject' }),
+    drawPerson([66, 127], 22, { fill: 'subject' }),
     drawText('a person decides', [66, 223], { color: 'subject', anchor: 'middle' }),
     ...drawState('closed', CLOSED, 'safe'),
     ...drawState('open', OPEN, 'failure'),
@@ -62,13 +62,13 @@ const plate: PlateSource = {
   id: 26,
   title: 'Kill switch or circuit breaker',
   body: [
-    'A circuit breaker counts failures and acts by itself. It might open when half of the last 20 calls fail, reject calls for 30 seconds, then go half-open and let a trial through. Success closes it; failure restarts the wait. A kill switch has just two states and moves only when a person moves it.',
-    'They cover different trouble. The breaker reacts to timeouts within seconds, long before anyone has read a page, but a pricing service that promptly returns the wrong price looks healthy to it. Recognising that takes judgement, and the remedy must stay in place until a fix ships. Use both on an important dependency, with the switch checked first, so that a successful trial call can never overrule a human decision to stop.',
+    'A circuit breaker counts failures and acts by itself. It might open when half of the last 20 calls fail, reject calls for 30 seconds, then go half-open and let a trial through. Success closes it; failure restarts the wait. The switch, by contrast, has just two states and moves only when a person moves it.',
+    'They cover different trouble. The breaker reacts to timeouts within seconds, long before anyone has read an alert, but a pricing service that promptly returns the wrong price looks healthy to it. Recognising that takes judgement, and the remedy must stay in place until a fix ships. Use both on an important dependency, with the switch checked first, so that a successful trial call can never overrule a human decision to stop.',
   ].join('\n\n'),
   checks: [
     'With the switch off, verify that no trial calls leave the service.',
     'Show the switch and the breaker as separate signals on the dashboard.',
-    'Find out whether breaker state is per instance or shared.',
+    'Trip one instance’s breaker and see whether the others open too.',
   ],
   altText:
     'A two-state kill switch moved by a person stands beside a circuit breaker that cycles automatically through closed, open and half-open.',

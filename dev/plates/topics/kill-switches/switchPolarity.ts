@@ -1,5 +1,6 @@
 import { drawBox, drawCircle, drawLine, drawPath, drawText, getPolarPoint } from '../../drawing';
 import type { Point, Shape, ShapeStyle } from '../../drawing';
+import { drawLamp } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const ENABLE_Y = 62;
@@ -7,20 +8,13 @@ const DISABLE_Y = 172;
 const LAMP_X = 304;
 const LAMP_RADIUS = 17;
 
-function drawLamp(y: number, isLit: boolean): Shape[] {
-  const center: Point = [LAMP_X, y];
-  const filament = drawPath(`M ${LAMP_X - 12} ${y - 12} l 24 24 m 0 -24 l -24 24`, {
-    stroke: isLit ? 'background' : 'muted',
-  });
-  if (!isLit)
-    return [drawCircle(center, LAMP_RADIUS, { fill: 'panel', stroke: 'muted' }), filament];
-  const rays = [-45, 0, 45, 90, 135, 180, 225].map((degrees) =>
+function drawLightRays(center: Point): Shape[] {
+  return [-45, 0, 45, 90, 135, 180, 225].map((degrees) =>
     drawLine([getPolarPoint(center, 22, degrees), getPolarPoint(center, 29, degrees)], {
       stroke: 'subject',
       strokeWidth: 2,
     }),
   );
-  return [drawCircle(center, LAMP_RADIUS, { fill: 'subject' }), filament, ...rays];
 }
 
 function drawDiagram(): Shape[] {
@@ -47,13 +41,14 @@ function drawDiagram(): Shape[] {
     drawText('if (enable) run()', [74, 30], { color: 'muted' }),
     drawText('if (!disable) run()', [68, 204], { color: 'muted' }),
     drawText('false', [236, ENABLE_Y - 12], { color: 'muted', anchor: 'middle' }),
-    drawPath(`M 202 ${DISABLE_Y - 20} l 40 20 l -40 20 Z`, { stroke: 'line', fill: 'panel' }),
-    drawText('NOT', [205, DISABLE_Y]),
+    drawPath(`M 196 ${DISABLE_Y - 22} l 46 22 l -46 22 Z`, { stroke: 'line', fill: 'panel' }),
+    drawText('NOT', [201, DISABLE_Y]),
     drawPath(`M 250 ${DISABLE_Y} H ${lampEdgeX}`, { stroke: 'subject', strokeWidth: 3 }),
     drawCircle([246, DISABLE_Y], 4, { stroke: 'line', fill: 'panel' }),
     drawText('true', [264, DISABLE_Y - 13], { color: 'subject', anchor: 'middle' }),
-    ...drawLamp(ENABLE_Y, false),
-    ...drawLamp(DISABLE_Y, true),
+    drawLamp([LAMP_X, ENABLE_Y], LAMP_RADIUS, false),
+    drawLamp([LAMP_X, DISABLE_Y], LAMP_RADIUS, true),
+    ...drawLightRays([LAMP_X, DISABLE_Y]),
     drawText('export stops', [LAMP_X, 28], { anchor: 'middle', isBold: true }),
     drawText('export runs', [LAMP_X, 214], { color: 'subject', anchor: 'middle', isBold: true }),
   ];

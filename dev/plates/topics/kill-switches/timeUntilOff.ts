@@ -6,7 +6,7 @@ const SWITCH_X = 120;
 const END_X = 340;
 const LAYERS = [
   { name: 'service', delay: '5 s', width: 40 },
-  { name: 'edge cache', delay: '60 s', width: 104 },
+  { name: 'edge cache', delay: '5 s + 60 s', width: 104 },
   { name: 'mobile app', delay: '15 min', width: 196 },
 ];
 
@@ -27,7 +27,10 @@ function drawDiagram(): Shape[] {
   });
   return [
     drawText('switch', [20, 24], { isBold: true }),
+    drawText('on', [103, 35], { anchor: 'middle' }),
+    drawText('off', [SWITCH_X + 8, 33]),
     drawText('not to scale', [END_X, 22], { color: 'muted', anchor: 'end' }),
+    drawText('stopped', [END_X, 73], { color: 'safe', anchor: 'end' }),
     drawLine(
       [
         [86, 24],
@@ -68,7 +71,7 @@ const plate: PlateSource = {
   title: 'How long until off means off',
   body: [
     'Flipping a kill switch changes one stored value and nothing else. Every layer that copied the old value goes on using it until its own refresh, so the feature stops in stages and the slowest layer decides when you are safe.',
-    'Suppose the services poll every 5 seconds, the edge keeps a rendered page for 60, and the mobile app refreshes every 15 minutes. Server errors fall almost at once, the graph looks healed, and someone closes the incident while phones keep sending bad requests for another quarter of an hour. The opposite mistake is as common: seeing errors continue, an operator decides the switch is broken and flips it back. Knowing the expected delay prevents both.',
+    'Suppose the services poll every 5 seconds, an edge cache keeps their pages for another 60, and the mobile app refreshes every 15 minutes. Server errors fall almost at once, the graph looks healed, and someone closes the incident while phones keep sending bad requests for another quarter of an hour. The opposite mistake is as common: seeing errors continue, an operator decides the switch is broken and flips it back. Knowing the expected delay prevents both.',
   ].join('\n\n'),
   checks: [
     'Time each layer with a harmless flag.',
@@ -76,7 +79,7 @@ const plate: PlateSource = {
     'Confirm that the server can refuse the feature for clients that have not refreshed.',
   ],
   altText:
-    'A timing diagram in which a switch turns off and the service, edge cache and mobile app follow after 5 seconds, 60 seconds and 15 minutes.',
+    'A timing diagram in which a switch turns off and the service, edge cache and mobile app follow after up to 5 seconds, 65 seconds and 15 minutes.',
   drawDiagram,
 };
 

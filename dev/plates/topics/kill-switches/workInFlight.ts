@@ -1,5 +1,6 @@
 import { drawBox, drawPath, drawRectangle, drawText } from '../../drawing';
-import type { ColorName, Point, Shape } from '../../drawing';
+import type { ColorName, Shape } from '../../drawing';
+import { drawFlagRead } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const JOB_X = 102;
@@ -22,13 +23,6 @@ function drawWork(startX: number, endX: number, y: number): Shape[] {
     ...drawSpan(startX, Math.min(endX, SWITCH_X), 'muted'),
     ...drawSpan(Math.max(startX, SWITCH_X), endX, 'failure'),
   ];
-}
-
-function drawFlagRead([x, y]: Point): Shape {
-  return drawPath(`M ${x} ${y - 7} l 6 7 l -6 7 l -6 -7 Z`, {
-    fill: 'subject',
-    stroke: 'background',
-  });
 }
 
 function drawBatches(batchCount: number, y: number): Shape[] {

@@ -82,12 +82,12 @@ const plate: PlateSource = {
   id: 95,
   title: 'Choosing an expiry date',
   body: [
-    'Aim the expiry at the day the flag should be gone from the code, which is well after launch day. Add up the ramp, a hold at 100% long enough to trust the new path, the time to merge and ship the removal, and a little slack. Take a flag created on 1 March with two weeks for each phase and one to spare: 49 days, so it expires on 19 April.',
+    'Aim the expiry at the day the flag should be gone from the code, which is well after launch day. Add up the ramp, a hold at 100% long enough to trust the new path, the time to merge and ship the removal, and a little slack. A flag created on 1 March with two weeks for each phase and one to spare needs 49 days, so it expires on 19 April.',
     'FlagDocket lists it as expiring from 5 April, halfway through the cleanup, and counts it as expired from the 20th. Nothing is switched off on that date. The standard 90 days, which you can change in Settings, would have given 30 May and let a forgotten flag lie for 41 days longer. Lengthen the plan for release freezes and slow-updating mobile apps; a date that everyone knows to be impossible teaches people to ignore the others.',
   ].join('\n\n'),
   checks: [
     'Find the last scheduled release before the expiry date.',
-    'Make sure that the hold includes any month-end job that uses the new path.',
+    'Stretch the hold to include any month-end job that uses the new path.',
     'Check whether your flag service acts on an expiry date of its own.',
   ],
   altText:

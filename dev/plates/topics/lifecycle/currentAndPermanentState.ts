@@ -91,12 +91,12 @@ const plate: PlateSource = {
   title: 'Current and permanent state',
   body: [
     'Two fields answer different questions. The current value says what users get today: Off, Partial or On. The permanent state says what should be true when the work is over. Where they agree, deleting the unused path changes nothing for anyone, and cleanup is routine. A partial rollout has to reach one end first, because removing either branch would move real users.',
-    'The two red cells are the traps. Picture a flag marked Keep on that was rolled back to 0% during an incident. FlagDocket shows Cleanup pending, since the rollout is at an extreme and the permanent state is decided; it does not require the two to match. Someone who deletes the off path now launches the faulty feature to everybody, with no switch left. Roll out again, or change the intention. Flags labelled Kept on purpose are the exception to every deletion here: both their paths stay.',
+    'The traps are where the two fields contradict each other, as when an incident rolls a flag marked Keep on back to 0%. FlagDocket shows Cleanup pending, since the rollout is at an extreme and the permanent state is decided; it does not require the two to match. Someone who deletes the off path now launches the faulty feature to everybody, with no switch left. Roll out again, or change the intention. Flags labelled Kept on purpose are the exception to every deletion here: both their paths stay.',
   ].join('\n\n'),
   checks: [
     'Before merging a removal, confirm that the surviving branch is the one production serves.',
     'Revisit the permanent state after every rollback.',
-    'For Remove flag, get in writing which behaviour remains.',
+    'Remove flag keeps whichever path runs now, so have the owner agree to that one.',
   ],
   altText:
     'A matrix of three current values against four permanent states gives the next action for each pair, with Keep on while off and Keep off while on marked as dangerous.',

@@ -75,10 +75,10 @@ const plate: PlateSource = {
   title: 'Extending with a reason',
   body: [
     'Plans slip, and moving the date is better than living with one that has passed. Do it with an Extend expiry decision, which takes a later date and a rationale and saves them together. Changing the date in the editor leaves no entry in the log. A sound reason names what you are waiting for and when that will end, and the new date follows from it.',
-    'Read a flag’s earlier extensions before granting another. The invented history above begins with a 60-day plan and 30 more for an audit. Then the reasons grow vaguer as the requests grow longer, 60 days and then 90, until the flag has lived four times as long as intended. Extending an expired flag takes 20 points off its score without any work being done, though its age keeps counting. By the third request, ask whether to fund the cleanup or abandon the feature.',
+    'Read a flag’s earlier extensions before granting another. This invented history begins with a 60-day plan and 30 more for an audit. Then the reasons grow vaguer as the requests grow longer, 60 days and then 90, until the flag has lived four times as long as intended. Extending an expired flag takes 20 points off its score without any work being done, though its age keeps counting. By the third request, ask whether to fund the cleanup or abandon the feature.',
   ].join('\n\n'),
   checks: [
-    'Find out whether the obstacle named last time still exists.',
+    'Ask if the obstacle named last time still exists.',
     'Look for a deployed change or a rollout step since the previous extension.',
     'Run the tests of the idle path, which must now last longer.',
   ],

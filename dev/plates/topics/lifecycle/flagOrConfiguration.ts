@@ -1,5 +1,6 @@
-import { drawArrow, drawBox, drawPolygon, drawText } from '../../drawing';
+import { drawArrow, drawBox, drawText } from '../../drawing';
 import type { ColorName, Shape } from '../../drawing';
+import { drawDecisionNode } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const QUESTION_X = 96;
@@ -39,18 +40,7 @@ function drawBranch(
   const top = y - QUESTION_HALF_HEIGHT;
   const bottom = y + QUESTION_HALF_HEIGHT;
   return [
-    drawPolygon(
-      [
-        [left, y],
-        [left + 16, top],
-        [right - 16, top],
-        [right, y],
-        [right - 16, bottom],
-        [left + 16, bottom],
-      ],
-      { fill: 'panel', stroke: 'line' },
-    ),
-    drawText(question, [QUESTION_X, y], { anchor: 'middle' }),
+    drawDecisionNode(question, { x: left, y: top, width: right - left, height: bottom - top }),
     drawArrow(
       [
         [right, y],

@@ -79,8 +79,8 @@ const plate: PlateSource = {
     'Permanence earns no discount on the score. With an owner and both paths passing, a switch at 0% or 100% levels off at 55: 40 for age and 15 for the rollout. That is Watch; a missed review lifts it to 75, which is Stale. Each year, ask whether the risk still exists, whether both paths work and whether the owner is still there. Three yeses buy another year. Once the supplier has gone, a Schedule cleanup decision ends the arrangement.',
   ].join('\n\n'),
   checks: [
-    'Find the date on which the switch was last operated, in a drill or in earnest.',
-    'Confirm that the fallback could carry today’s traffic.',
+    'Look up the switch’s latest use, in a drill or in earnest.',
+    'Measure the fallback’s capacity against today’s traffic.',
     'Follow the kill-switch note step by step and correct what has moved.',
   ],
   altText:

@@ -68,15 +68,15 @@ function drawBand({ band, label, color }: (typeof BANDS)[number]): Shape[] {
 }
 
 function drawDiagram(): Shape[] {
-  const toTick = (value: number): AxisTick => [value, String(value)];
+  const createAxisTick = (value: number): AxisTick => [value, String(value)];
   const removalPoint = projectPoint(PLOT, REMOVAL_DAY, 0);
   const finalScore = calculateNeglectedScore(LAST_DAY);
   return [
     ...BANDS.flatMap(drawBand),
     drawAxes(
       PLOT,
-      [0, FULL_ROLLOUT_DAY, EXPIRY_DAY, FULL_WEIGHT_AGE_DAYS].map(toTick),
-      [...BANDS.map(({ band }) => STALE_BAND_RANGES[band].minScore), MAX_SCORE].map(toTick),
+      [0, FULL_ROLLOUT_DAY, EXPIRY_DAY, FULL_WEIGHT_AGE_DAYS].map(createAxisTick),
+      [...BANDS.map(({ band }) => STALE_BAND_RANGES[band].minScore), MAX_SCORE].map(createAxisTick),
     ),
     drawText('age in days', [204, 220], { anchor: 'middle', color: 'muted' }),
     drawLine(sampleDailyScores(calculateNeglectedScore, LAST_DAY), { strokeWidth: 2.5 }),
@@ -98,11 +98,11 @@ const plate: PlateSource = {
   id: 93,
   title: 'Score over time',
   body: [
-    'An untouched flag gains about one point every nine days, but most of its early movement comes in jumps. Follow one that has an owner, no passing tests and an undecided permanent state. It starts its ramp at 20 points and gains 15 on day 30 by reaching 100%: finishing a rollout raises the score, because the flag has stopped choosing anything. It drifts into Watch on day 42.',
+    'An untouched flag gains about one point every nine days, but most of its early movement comes in jumps. The upper line belongs to one with an owner, no passing tests and an undecided permanent state. It starts its ramp at 20 points and gains 15 on day 30 by reaching 100%: finishing a rollout raises the score, because the flag has stopped choosing anything. It drifts into Watch on day 42.',
     'With a 90-day expiry, it scores 45 on the last valid day and 65 the morning after. Stale arrives on day 133, and the climb ends at 95 after a year. The same flag, tested and decided from the outset, peaks at 23 before its removal on day 75. Since the score is recalculated whenever it is shown, a quiet register can worsen over a weekend, and flags imported with one expiry date will all jump together.',
   ].join('\n\n'),
   checks: [
-    'Ask whether flags at 50 or more that expire soon can be removed first.',
+    'Look for flags scoring 50 or more that expire soon, as expiry will make them Stale.',
     'When a score drops, look for the deployed change that earned it.',
     'Confirm that a flag scoring 0 as Removed is no longer evaluated.',
   ],

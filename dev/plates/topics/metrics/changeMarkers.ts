@@ -75,7 +75,7 @@ const plate: PlateSource = {
   title: 'Mark changes on the chart',
   body: [
     'When a graph jumps, the first question is what changed, and the deployment history gives only part of the answer. Flags alter production without a build. Send every edit to the monitoring system as an event, with its key, environment, old value and new value.',
-    'In this made-up afternoon, a deployment at 14:00 would be the obvious suspect for doubled database load. The markers tell a different story. Nothing moved until the flag reached 10%, which added 40 queries a second; the next 40 points of exposure added 160. A response in proportion to the dose is much stronger evidence than one coincidence, and it predicts 600 queries a second at 100%. Expect each step to trail its marker by the time that clients take to refresh.',
+    'In this made-up afternoon, a deployment at 14:00 would be the obvious suspect for doubled database load. The markers tell a different story. Nothing moved until the flag reached 10%, which added 40 queries a second; the next 40 points of exposure added 160. Load that grows in step with exposure is much stronger evidence than one coincidence, and it predicts 600 queries a second at 100%. Expect each step to trail its marker by the time that clients take to refresh.',
   ].join('\n\n'),
   checks: [
     'Edit a harmless flag and find its marker on the on-call dashboard.',

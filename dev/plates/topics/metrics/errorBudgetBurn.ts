@@ -66,7 +66,7 @@ const plate: PlateSource = {
   title: 'Exposure sets the burn rate',
   body: [
     'An objective of 99.9% over 30 days allows one request in a thousand to fail. That allowance is the error budget, and the burn rate is the actual failure rate divided by the permitted one. At a rate of 1, the budget lasts exactly the period.',
-    "Take a new path that fails 2% of its requests, with steady traffic and no other errors. At 1% exposure it burns at 0.2 and uses a fifth of the month's budget. At 10% it empties the budget in 15 days; at 50%, in three. The defect is identical each time. This is why a small first step is affordable, and also why a quiet budget alert proves little there. Before widening, multiply the failure rate of the new path by the next exposure and see whether you can pay for it.",
+    'The lines assume a new path that fails 2% of its requests, steady traffic and no other errors. At 1% exposure it burns at 0.2 and uses a fifth of the month’s budget. At 10% it empties the budget in 15 days; at 50%, in three. The defect is identical each time. This is why a small first step is affordable, and also why a quiet budget alert proves little there. Before widening, multiply the failure rate of the new path by the next exposure and see whether you can pay for it.',
   ].join('\n\n'),
   checks: [
     'Read how much budget is left before approving the next step.',

@@ -52,7 +52,7 @@ function drawStage(stage: (typeof STAGES)[number], stageIndex: number): Shape[] 
     const isExposed = exposedIndexes.includes(index);
     return drawCircle([x, y], isExposed ? 3.4 : 2, { fill: isExposed ? 'subject' : 'muted' });
   });
-  const neck = nextStage
+  const connectorShapes = nextStage
     ? [
         drawBand(top + height, nextStage.top, bottomWidth, nextStage.topWidth, {
           fill: 'panel',
@@ -61,7 +61,7 @@ function drawStage(stage: (typeof STAGES)[number], stageIndex: number): Shape[] 
       ]
     : [];
   return [
-    ...neck,
+    ...connectorShapes,
     drawBand(top, top + height, topWidth, bottomWidth, {
       fill: 'panel',
       stroke: color,
@@ -118,7 +118,7 @@ const plate: PlateSource = {
   title: 'Exposure is not assignment',
   body: [
     'Assignment says which variant a person would get. Exposure says they reached the place where the variants differ. Everyone between the two had an identical experience in both groups and contributes only noise to the comparison.',
-    'Say a new address form is assigned to 100,000 people, of whom 20,000 open the basket and 5,000 get as far as the form. A two-point rise in purchases among those 5,000 is 100 extra orders. Divided over all who were assigned, it shrinks to a tenth of a point. Use the narrow figure to judge the form and the wide one to forecast revenue. Log exposure just before the paths part, in the control group as well: an event sent after the new form renders omits exactly the people for whom it crashed.',
+    'A new address form might be assigned to 100,000 people, of whom 20,000 open the basket and 5,000 get as far as the form. A two-point rise in purchases among those 5,000 is 100 extra orders. Divided over all who were assigned, it shrinks to a tenth of a point. Judge the form by the first figure, and forecast revenue from the second. Log exposure just before the paths part, in the control group as well: an event sent after the new form renders omits exactly the people for whom it crashed.',
   ].join('\n\n'),
   checks: [
     'Load the home page and confirm that it sends no exposure event for a later screen.',

@@ -97,7 +97,7 @@ const plate: PlateSource = {
     'The example rule turns a new checkout off once more than 2% of payments have failed in each of three consecutive minutes. The spike at minute 6 starts the count and the next reading clears it; the climb from minute 15 completes it. Those three minutes of harm are the price of ignoring noise. Volume matters too: with only 40 payments a minute, a single declined card is already 2.5%, so a small cohort needs a longer window or a minimum number of failures.',
   ].join('\n\n'),
   checks: [
-    "Replay last month's readings through the rule and count its false alarms.",
+    'Replay last month’s readings through the rule and count its false alarms.',
     'Inject failures into a test cohort and watch the action fire.',
     'Make missing readings pause the ramp instead of counting as healthy.',
   ],

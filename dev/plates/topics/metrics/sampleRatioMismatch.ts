@@ -84,8 +84,8 @@ const plate: PlateSource = {
   id: 64,
   title: 'Sample ratio mismatch',
   body: [
-    "Count the people in each group before reading any result. A fair split never comes out exactly even, but chance has a known size: with n users divided equally, one group's count has a standard deviation of √n ÷ 2. For 100,000 users that is 158.",
-    'So an example tally of 49,200 against 50,800, which looks close enough, is five standard deviations out. A fair split does that less than once in two million tries. Something is losing or adding users on one side: a crash before the log call, a redirect, a filter for bots. The missing are seldom typical. If the new page drops its slowest phones, the survivors convert better and the fault is reported as a win. Find the cause and rerun; reweighting cannot recover people you never saw.',
+    'Count the people in each group before reading any result. A fair split never comes out exactly even, but chance has a known size: with n users divided equally, one group’s count has a standard deviation of √n ÷ 2. For 100,000 users that is 158.',
+    'So an example tally of 49,200 against 50,800, which looks close enough, is five standard deviations out. A fair split does that less than once in two million tries. Something is losing or adding users on one side: a crash before the log call, a redirect, a filter for bots. The missing are seldom typical. If the new page drops its slowest phones, the survivors convert better and the fault is reported as an improvement. Find the cause and rerun; reweighting cannot recover people you never saw.',
   ].join('\n\n'),
   checks: [
     'Run a chi-squared test on the group sizes and hide results when p is below 0.001.',

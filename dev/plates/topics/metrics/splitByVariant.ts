@@ -51,7 +51,7 @@ function drawDiagram(): Shape[] {
       isBold: true,
       anchor: 'end',
     }),
-    drawText('five times\nas many fail', [onX - 8, 81], { color: 'failure', anchor: 'end' }),
+    drawText('five times\nthe rate', [onX - 8, 81], { color: 'failure', anchor: 'end' }),
     drawArrow([
       [163, 176],
       [189, 176],
@@ -71,13 +71,13 @@ const plate: PlateSource = {
   id: 62,
   title: 'Split every chart by variant',
   body: [
-    "A service-wide rate is an average weighted by traffic, and early in a rollout the new path has almost no weight. Its trouble is spread across everybody else's successful requests until it looks like an ordinary wobble.",
+    'A service-wide rate is an average weighted by traffic, and early in a rollout the new path has almost no weight. Its trouble is spread across everybody else’s successful requests until it looks like an ordinary wobble.',
     'Put 5% of traffic on a path that fails 5% of the time, beside an old path that fails 1%. The total is 0.95 × 1% + 0.05 × 5% = 1.2%. An example alert at 2% stays silent until exposure passes 25%, although each affected user has been five times worse off from the start. Record the variant on the request when the flag is evaluated, then compare the two rates over the same minutes. Looking it up afterwards mislabels everyone whose assignment has since changed.',
   ].join('\n\n'),
   checks: [
     'Open the main dashboard and find one line per variant.',
     'Verify that timeouts and crashes carry the variant label too.',
-    'Alert on the gap between variants as well as on the total.',
+    'Give the gap between variants its own alert, beside the one for the total.',
   ],
   altText:
     'A blended error rate of 1.2% sits below the alert line, while the same traffic split by variant shows a narrow column at 5%.',

@@ -85,10 +85,10 @@ const plate: PlateSource = {
   title: 'Same median, different tail',
   body: [
     'The median describes the request in the middle and is blind to everything slower. A new cache or an extra retry can leave it untouched while making the unlucky requests far worse.',
-    "Both example curves are log-normal with a median of 200 ms. Widening the spread moves the 99th percentile from about 400 ms to just over a second, and the delay that one request in a hundred used to exceed is now exceeded by one in six. Users meet the tail more often than its name implies: a screen that waits for 20 independent calls hits the slowest 1% on 18% of loads. Keep a histogram for each variant and read percentiles from the merged buckets, because averaging the percentiles of several hosts does not give the fleet's.",
+    'Both modelled curves have a median of 200 ms. Widening the spread moves the 99th percentile, or p99, from about 400 ms to just over a second. One request in a hundred used to take over 400 ms; now one in six does. Users meet the tail more often than its name implies: a screen that waits for 20 independent calls hits the slowest 1% on 18% of loads. Keep a histogram for each variant and read percentiles from the merged buckets, because averaging the percentiles of several hosts does not give the percentile of the whole fleet.',
   ].join('\n\n'),
   checks: [
-    'Plot p50, p95 and p99 for on and off together.',
+    'Plot the median, p95 and p99 for on and off together.',
     'Include timed-out requests in the histogram.',
     'Collect several thousand requests per variant before trusting p99.',
   ],

@@ -76,8 +76,8 @@ const plate: PlateSource = {
   id: 69,
   title: 'Hold for a full week',
   body: [
-    'Traffic has a calendar. Weekdays and weekends bring different people, devices and basket sizes, and some batch work runs on only one night. A hold vouches for the conditions that occurred during it, however many requests it collected.',
-    "The dial shows a fictional shop. Two clean days on Tuesday and Wednesday cover 48 of the week's 168 hours and a peak of 540 requests a second. Saturday brings 1,000, so a connection pool that was 60% occupied in the hold would need 111% of its size. Let at least one stage span the busiest day, with somebody available to react. When comparing behaviour, measure in whole weeks: ten days count three weekdays twice and tilt the result towards whoever visits on them.",
+    'Traffic has a calendar. Weekdays and weekends bring different people, devices and basket sizes, and some batch work runs on only one night. A hold, the wait between rollout steps, vouches only for the conditions that occurred during it, however many requests it collected.',
+    'The dial shows a fictional shop. Two clean days on Tuesday and Wednesday cover 48 of the week’s 168 hours and a peak of 540 requests a second. Saturday brings 1,000, so a connection pool that was 60% occupied in the hold would need 111% of its size. Let at least one stage span the busiest day, with somebody available to react. When comparing behaviour, measure in whole weeks: ten days count three days of the week twice and tilt the result towards whoever visits on them.',
   ].join('\n\n'),
   checks: [
     'Locate the weekly peak hour and confirm that the hold contains it.',
@@ -85,7 +85,7 @@ const plate: PlateSource = {
     'Note any holiday, payday or campaign that made the week unusual.',
   ],
   altText:
-    "A circular chart of a week's traffic shows a Tuesday and Wednesday hold reaching 540 requests a second, while the days around the weekend extend well beyond that ring.",
+    'A circular chart of a week’s traffic shows a Tuesday and Wednesday hold reaching 540 requests a second, while the days around the weekend extend well beyond that ring.',
   drawDiagram,
 };
 

@@ -1,14 +1,6 @@
-import {
-  drawArrow,
-  drawBox,
-  drawCheckMark,
-  drawCircle,
-  drawCrossMark,
-  drawPath,
-  drawRectangle,
-  drawText,
-} from '../../drawing';
+import { drawArrow, drawBox, drawPath, drawRectangle, drawText } from '../../drawing';
 import type { Point, Shape, ShapeStyle } from '../../drawing';
+import { drawStatusBadge } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const MONTHS = [
@@ -54,10 +46,7 @@ function drawDiagram(): Shape[] {
   const [failureX, failureY] = getDayCenter(FAILED_RUN);
   return [
     ...calendar,
-    ...SUCCESSFUL_RUNS.flatMap((date) => [
-      drawCircle(getDayCenter(date), 9, { fill: 'safe' }),
-      drawCheckMark(getDayCenter(date), 'background'),
-    ]),
+    ...SUCCESSFUL_RUNS.map((date) => drawStatusBadge(getDayCenter(date), 9, true)),
     drawPath('M 53 38 V 20 h 8', { stroke: 'safe', strokeWidth: 1 }),
     drawText('quarterly job reads the flag', [66, 20], { color: 'safe' }),
     drawBox(
@@ -74,8 +63,7 @@ function drawDiagram(): Shape[] {
       [windowEndX + 7, windowEndY],
     ]),
     drawText('flag deleted', [windowEndX + 30, windowEndY], { isBold: true }),
-    drawCircle([failureX, failureY], 9, { fill: 'failure' }),
-    drawCrossMark([failureX, failureY], 'background'),
+    drawStatusBadge([failureX, failureY], 9, false),
     drawPath(`M ${failureX} ${failureY + 10} V 212 h 8`, { stroke: 'failure', strokeWidth: 1 }),
     drawText('the job is back; its flag is gone', [66, 212], { color: 'failure' }),
   ];

@@ -1,13 +1,6 @@
-import {
-  drawArrow,
-  drawBox,
-  drawCircle,
-  drawLine,
-  drawPath,
-  drawRectangle,
-  drawText,
-} from '../../drawing';
+import { drawArrow, drawBox, drawLine, drawRectangle, drawText } from '../../drawing';
 import type { Bounds, ColorName, Point, Shape } from '../../drawing';
+import { drawPerson } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 type Variant = 'on' | 'off';
@@ -51,8 +44,7 @@ function drawScenario(centerX: number, isVariantInKey: boolean): Shape[] {
     const resultColor = isCorrect ? 'safe' : 'failure';
     const entryBounds = { x: x - 36, y: 104, width: 72, height: 24 };
     return [
-      drawCircle([x, 38], 4.5, { fill: color }),
-      drawPath(`M ${x - 8} 53 a 8 8 0 0 1 16 0 Z`, { fill: color }),
+      drawPerson([x, 43], 16, { fill: color }),
       drawText(`${order}: ${variant}`, [x, 64], { anchor: 'middle', color }),
       drawArrow(
         [
@@ -107,13 +99,13 @@ const plate: PlateSource = {
   id: 56,
   title: 'Put the variant in the cache key',
   body: [
-    'A cache assumes that the same key always deserves the same response. A flag breaks that promise by making one address produce two pages. Whoever arrives first after the entry expires fills it, and everybody else gets that visitor’s variant. A 10% rollout then behaves like a 100% rollout for roughly one cache lifetime in ten, and a staff preview can be published to the world.',
+    'A cache assumes that the same key always deserves the same response. A flag breaks that promise by making one address produce two pages. Whoever arrives first after the entry expires fills it, and everybody else gets that visitor’s variant. A 10% rollout then behaves like a 100% rollout for roughly one cache lifetime in ten, and like 0% for the rest. Even a staff preview can be published to the world.',
     'Evaluate the flag before the lookup and add the result to the key. Use the variant rather than the user ID, which would give every visitor a private entry and ruin the hit rate. Include only flags that alter this response, since each on/off flag can double the entries stored. Rollback improves too: requests simply go back to the off entries. Anything personal still needs a private cache, whatever its variant.',
   ].join('\n\n'),
   checks: [
     'Request one address as an on user, then at once as an off user, and compare.',
     'Inspect keys for fragments and query results as well as whole pages.',
-    'Confirm that the edge cache keys on the header or cookie carrying the variant.',
+    'Look in the edge cache’s key for the header or cookie carrying the variant.',
   ],
   altText:
     'With the path alone as cache key, an off visitor receives the page cached for an on visitor; with the variant in the key, each receives the right page.',

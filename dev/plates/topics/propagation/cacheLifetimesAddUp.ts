@@ -63,7 +63,7 @@ function drawDiagram(): Shape[] {
   const latePercent = Math.round(100 * (1 - getCumulativeProbability(LONGEST_SECONDS)));
   return [
     ...drawLayers(),
-    drawText('lifetimes, s', [330, 26], { anchor: 'end', color: 'muted' }),
+    drawText('lifetimes in seconds', [330, 26], { anchor: 'end', color: 'muted' }),
     drawPolygon(
       [thresholdPoint, ...sampleCurve(PLOT, getDensity, [LONGEST_SECONDS, TOTAL_SECONDS])],
       { fill: 'failure', fillOpacity: 0.25 },

@@ -115,10 +115,10 @@ const plate: PlateSource = {
   title: 'Cold start: before the first fetch',
   body: [
     'A new process knows nothing about your flags until its first fetch completes. Asked in the meantime, the client returns the default written in the code, often with no error. Features launched months ago switch off for a moment, and a feature you killed can come back.',
-    'The gap is brief but it recurs with every deployment, crash and scale-up. Picture an instance taking 200 requests a second while a 2.5-second fetch is under way: 500 get defaults, and replacing 40 such instances makes that 20,000. Hold the readiness check until the flags have loaded, so the load balancer keeps using warm instances. Put a time limit on the wait and decide what follows it, or an outage of the flag service will stop you starting anything. Be especially wary of values read once during boot, which preserve the default for the life of the process.',
+    'The gap is brief but it recurs with every deployment, crash and scale-up. If an instance takes 200 requests a second during a 2.5-second fetch, 500 get defaults, and replacing 40 such instances makes that 20,000. Hold the readiness check until the flags have loaded, so the load balancer keeps using warm instances. Cap that wait and decide what follows it, or an outage of the flag service will stop you starting anything. Be especially wary of values read once during boot, which preserve the default for the life of the process.',
   ].join('\n\n'),
   checks: [
-    'Restart an instance under load and count evaluations that used a default.',
+    'Add an instance under load and count its evaluations that used a default.',
     'Boot one with the flag service unreachable and time its readiness.',
     'Search start-up code for flag values saved in constants.',
   ],

@@ -5,10 +5,10 @@ import {
   drawCrossMark,
   drawLine,
   drawPath,
-  drawPolygon,
   drawText,
 } from '../../drawing';
 import type { Point, Shape } from '../../drawing';
+import { drawFlagRead } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const STEP_POSITIONS = [104, 204, 296] as const;
@@ -48,31 +48,19 @@ function drawTracks(top: number): Shape[] {
   });
 }
 
-function drawFlagRead([x, y]: Point): Shape {
-  return drawPolygon(
-    [
-      [x - 6, y],
-      [x, y - 6],
-      [x + 6, y],
-      [x, y + 6],
-    ],
-    { fill: 'subject', stroke: 'background', strokeWidth: 1 },
-  );
-}
-
 function drawRoute(top: number, isReadAtEachStep: boolean): Shape[] {
   const color = isReadAtEachStep ? 'failure' : 'safe';
   const endY = isReadAtEachStep ? top + TRACK_GAP : top;
-  const stops = STEP_POSITIONS.map((x): Point => [x, x < CHANGE_X ? top : endY]);
+  const stepPoints = STEP_POSITIONS.map((x): Point => [x, x < CHANGE_X ? top : endY]);
   const reads: Point[] = isReadAtEachStep
-    ? stops.map(([x, y]) => [x - 20, y])
+    ? stepPoints.map(([x, y]) => [x - 20, y])
     : [[TRACK_START_X + 8, top]];
   const pathData = `M ${TRACK_START_X} ${top} H ${CHANGE_X - 20} C ${CHANGE_X} ${top} ${CHANGE_X} ${endY} ${CHANGE_X + 20} ${endY} H ${TRACK_END_X}`;
   return [
     ...drawTracks(top),
     drawPath(pathData, { stroke: color, strokeWidth: 4 }),
-    ...stops.map((stop) =>
-      drawCircle(stop, 5.5, { fill: 'background', stroke: color, strokeWidth: 2.5 }),
+    ...stepPoints.map((point) =>
+      drawCircle(point, 5.5, { fill: 'background', stroke: color, strokeWidth: 2.5 }),
     ),
     ...reads.map(drawFlagRead),
     isReadAtEachStep ? drawCrossMark([339, endY]) : drawCheckMark([339, endY]),
@@ -114,8 +102,8 @@ const plate: PlateSource = {
   id: 55,
   title: 'Evaluate once per request',
   body: [
-    'The flag client updates in the background, so two reads a millisecond apart can differ. Consider a checkout whose old path reserves stock last and whose new path reserves it first. A request that takes its first step with the flag off and the rest with it on charges the customer and never reserves anything. It has followed a third path that nobody wrote or tested.',
-    'At an example 500 requests a second, each lasting 0.2 seconds, about 100 are in progress whenever the value changes. Protect them by reading the flag as the request begins, storing the answer in the request’s context and using only that. Take related flags from a single snapshot of the rules. A job lasting hours needs a smaller unit: read afresh before each item, so that it can still be stopped but no item is left half done.',
+    'The flag client updates in the background, so two reads a millisecond apart can differ. That matters in a checkout whose old path reserves stock last and whose new path reserves it first. A request that takes its first step on the old path and the rest on the new charges the customer and never reserves anything. It has followed a third path that nobody wrote or tested.',
+    'A service handling, say, 500 requests a second of 0.2 seconds each has about 100 in progress whenever the value changes. Protect them by reading the flag as the request begins, storing the answer in the request’s context and using only that. Take related flags from a single snapshot of the rules. A job lasting hours needs a smaller unit: read afresh before each item, so that it can still be stopped but no item is left half done.',
   ].join('\n\n'),
   checks: [
     'Search request logs for the same key evaluated with two values.',

@@ -75,7 +75,7 @@ function drawDiagram(): Shape[] {
     drawText('value fetched after paint', [16, 18], { isBold: true }),
     drawText('the button moves', [342, 18], { anchor: 'end', color: 'failure' }),
     ...drawFilmStrip(28, CLIENT_FETCH_MILLISECONDS),
-    ...[2, 3].map((index) => drawPointer([FIRST_FRAME_X + index * FRAME_PITCH + 57, 60])),
+    ...[2, 3].map((index) => drawPointer([FIRST_FRAME_X + index * FRAME_PITCH + 58, 66])),
     ...FRAME_MILLISECONDS.map((milliseconds, index) =>
       drawText(`${milliseconds} ms`, [FIRST_FRAME_X + index * FRAME_PITCH + FRAME_WIDTH / 2, 120], {
         anchor: 'middle',

@@ -1,26 +1,19 @@
-import {
-  drawArrowhead,
-  drawCheckMark,
-  drawCircle,
-  drawCrossMark,
-  drawPath,
-  drawRectangle,
-  drawText,
-} from '../../drawing';
+import { drawArrowhead, drawCrossMark, drawPath, drawRectangle, drawText } from '../../drawing';
 import type { Point, Shape } from '../../drawing';
+import { drawDatabase, drawStatusBadge } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const SOURCES = [
   { name: 'network', age: 'fresh', color: 'failure', outcome: 'timed out' },
-  { name: 'memory', age: 'seconds old', color: 'failure', outcome: 'restarted' },
-  { name: 'disk', age: 'minutes old', color: 'safe', outcome: 'valid' },
+  { name: 'memory', age: 'secs old', color: 'failure', outcome: 'restarted' },
+  { name: 'disk', age: 'mins old', color: 'safe', outcome: 'valid' },
   { name: 'defaults', age: 'from build', color: 'muted', outcome: 'not needed' },
 ] as const;
 const SERVED_INDEX = 2;
 const STEP_WIDTH = 79;
 const STEP_PITCH = 83;
 const STEP_DROP = 34;
-const FLOOR_Y = 206;
+const BASELINE_Y = 206;
 
 function getStepTopCenter(index: number): Point {
   return [15 + STEP_WIDTH / 2 + index * STEP_PITCH, 58 + index * STEP_DROP];
@@ -46,7 +39,7 @@ function drawSource(
   const failureShapes = [drawCrossMark([x, y - 12]), ...drawFallbackArrow([x, y])];
   return [
     drawRectangle(
-      { x: x - STEP_WIDTH / 2, y, width: STEP_WIDTH, height: FLOOR_Y - y },
+      { x: x - STEP_WIDTH / 2, y, width: STEP_WIDTH, height: BASELINE_Y - y },
       { fill: isServed ? 'safe' : 'panel', stroke: color, isDashed: index > SERVED_INDEX },
     ),
     drawText(name, [x, y + 15], {
@@ -56,7 +49,7 @@ function drawSource(
       color: isServed ? 'background' : 'line',
     }),
     drawText(outcome, [x, y + 32], { anchor: 'middle', color: isServed ? 'background' : color }),
-    drawText(age, [x, FLOOR_Y + 15], { anchor: 'middle', color: 'muted' }),
+    drawText(age, [x, BASELINE_Y + 15], { anchor: 'middle', color: 'muted' }),
     ...(index < SERVED_INDEX ? failureShapes : []),
   ];
 }
@@ -74,8 +67,9 @@ function drawSourceIcons(): Shape[] {
     }),
     drawRectangle({ x: memoryX - 19, y: 167, width: 38, height: 22 }, { stroke: 'muted' }),
     ...chipPins,
-    drawPath(
-      `M ${diskX - 15} 176 a 15 4.5 0 0 0 30 0 a 15 4.5 0 0 0 -30 0 v 16 a 15 4.5 0 0 0 30 0 v -16`,
+    drawDatabase(
+      [diskX, 184],
+      { width: 30, height: 16, segmentCount: 1 },
       { stroke: 'background' },
     ),
   ];
@@ -86,8 +80,7 @@ function drawDiagram(): Shape[] {
   return [
     ...SOURCES.flatMap(drawSource),
     ...drawSourceIcons(),
-    drawCircle([x, y - 12], 10, { fill: 'subject' }),
-    drawCheckMark([x, y - 12], 'background'),
+    drawStatusBadge([x, y - 12], 10, true),
     drawText('served: the\nkill switch\nstill holds', [x + 24, y - 28], { color: 'safe' }),
     drawText('use the first source\nwith valid rules', [342, 28], { anchor: 'end', isBold: true }),
   ];
@@ -97,13 +90,13 @@ const plate: PlateSource = {
   id: 58,
   title: 'Fall back to the last known good',
   body: [
-    'When the flag service cannot be reached, the rules you had a minute ago are nearly always closer to your intent than defaults chosen on the day the code was written. A resilient client therefore steps down through its sources: the network, the copy in memory, a snapshot on disk, and only then the defaults. The disk earns its place when a process restarts during the outage. Without it, a kill switch thrown this morning is forgotten.',
+    'If fresh rules cannot be fetched, the ones you had a minute ago are nearly always closer to your intent than defaults chosen on the day the code was written. A resilient client therefore steps down through its sources: the network, the copy in memory, a snapshot on disk, and only then the defaults. The disk earns its place when a process restarts during the outage. Without it, a kill switch thrown this morning is forgotten.',
     'The word “good” needs enforcing. An empty or truncated response delivered with a success status must never replace a working snapshot. Parse and validate each download, write it to a temporary file, then rename that over the old one so a crash cannot leave half of each. A fallback that works well also hides the outage, so report which source is in use and how old it is.',
   ].join('\n\n'),
   checks: [
     'Block the flag service, restart an instance and compare its values with a peer’s.',
-    'Serve an empty rules file in staging and see it rejected.',
-    'Confirm that the snapshot survives replacing the container.',
+    'Serve an empty rules file to a test client, which should reject it.',
+    'Replace the container and look for the snapshot afterwards.',
   ],
   altText:
     'A staircase descends from network to memory, disk and defaults; the lookup bounces off a timed-out network and empty memory and lands on a valid disk snapshot.',

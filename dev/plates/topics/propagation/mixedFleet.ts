@@ -94,7 +94,7 @@ const plate: PlateSource = {
   title: 'A fleet changes one instance at a time',
   body: [
     'Instances refresh on separate timers, so after any change the fleet spends a while divided. A load balancer that picks instances at random can show a customer the new page, then the old one, then the new again. If a share p of instances has updated, two requests disagree with probability 2p(1 − p), which peaks at 50% when half have switched. Stable user bucketing cannot help, because the instances are applying different rules.',
-    'Normally the split heals within one refresh interval. In the illustration, 18 of 19 instances update within 30 seconds, but the last has a dead refresh thread and still passes its health check. That one straggler leaves about 10% of request pairs disagreeing indefinitely. Have each instance publish the version of the rules it holds, and regard a change as complete only when the oldest version in the fleet includes it.',
+    'Normally the split heals within one refresh interval. In the fleet drawn, 18 of 19 instances update within 30 seconds, but the last has a dead refresh thread and still passes its health check. That one straggler leaves about 10% of request pairs disagreeing indefinitely. Have each instance publish the version of the rules it holds, and regard a change as complete only when the oldest version in the fleet includes it.',
   ].join('\n\n'),
   checks: [
     'Chart the number of instances on each rules version.',

@@ -127,7 +127,7 @@ const plate: PlateSource = {
   title: 'Polling and streaming',
   body: [
     'A polling client asks for the rules at a fixed interval. A change waits half that interval on average and the whole of it at worst: with 30-second polls, one made at second 38 is collected at second 60. The cost is steady traffic, most of it answered with “no change”. In return, every poll repairs whatever the last one missed.',
-    'A streaming client holds a connection open and the server pushes changes down it, typically within a second. Its weakness is that silence is ambiguous. If a proxy drops the connection without telling either end, a dead stream looks exactly like a quiet day. It needs heartbeats, a read timeout, and a full snapshot on reconnecting to recover missed updates. Choose streaming where seconds matter, and polling where long-lived connections are impractical or a minute’s delay is harmless.',
+    'A streaming client holds a connection open and the server pushes changes down it, typically within a second. Silence, however, is ambiguous. If a proxy drops the connection without telling either end, a dead stream looks exactly like a quiet day. It needs heartbeats, a read timeout, and a full snapshot on reconnecting to recover missed updates. Choose streaming where seconds matter, and polling where long-lived connections are impractical or a minute’s delay is harmless.',
   ].join('\n\n'),
   checks: [
     'Read each service’s settings to learn which mode it really uses.',

@@ -80,7 +80,7 @@ const plate: PlateSource = {
   title: 'Backfill before switching reads',
   body: [
     'Dual writes fill the new store from the moment they begin. Everything older has to be copied by a backfill, and the order matters: start the writes first, or rows changed during the copy fall between the two. The copy must never overwrite a newer version that a live write has delivered.',
-    "Copying an example 60 million rows at 2,000 a second takes 8 hours 20 minutes. Five hours in, 24 million are still missing, a third of the 72 million that exist once dual-written rows are counted. Yet a trial of the read flag looks mostly healthy, because people chiefly open recent records. Those who want last year's invoice are told that it does not exist. Gate the switch on a comparison of rows, range by range, since a good success rate measures only what happened to be requested.",
+    'Copying an example 60 million rows at 2,000 a second takes 8 hours 20 minutes. Five hours in, 24 million are still missing, a third of the total once 12 million newer, dual-written rows are counted. Yet a trial of the read flag looks mostly healthy, because people chiefly open recent records. Those who want last year’s invoice are told that it does not exist. Gate the switch on a comparison of rows, range by range, since a good success rate measures only what happened to be requested.',
   ].join('\n\n'),
   checks: [
     'Match counts and checksums for each range of IDs.',

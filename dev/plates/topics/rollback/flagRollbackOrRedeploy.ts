@@ -89,7 +89,7 @@ function drawDiagram(): Shape[] {
     drawText('revert and redeploy', [20, 136], { isBold: true }),
     ...REDEPLOY_PHASES.flatMap((phase) => drawPhase(phase, 202)),
     drawPath(`M ${getMinuteX(31)} 201 H 340`, { stroke: 'safe', strokeWidth: 2 }),
-    drawText(formatFailureCount(REDEPLOY_PHASES), [324, 146], {
+    drawText(formatFailureCount(REDEPLOY_PHASES), [324, 139], {
       color: 'failure',
       fontSize: 15,
       isBold: true,

@@ -9,7 +9,7 @@ import {
 import type { ColorName, Shape } from '../../drawing';
 import type { PlateSource } from '../../plateSource';
 
-const GROUND_Y = 226;
+const BASELINE_Y = 226;
 const STEP_WIDTH = 66;
 const LEFT_X = 14;
 const STORE_HEIGHT = 36;
@@ -38,7 +38,7 @@ function drawStage({ name, top, color }: (typeof STAGES)[number], index: number)
   ];
   return [
     drawRectangle(
-      { x: x + 0.5, y: top, width: STEP_WIDTH - 1, height: GROUND_Y - top },
+      { x: x + 0.5, y: top, width: STEP_WIDTH - 1, height: BASELINE_Y - top },
       { fill: 'panel', cornerRadius: 0 },
     ),
     drawPath(`M ${x} ${previousTop} V ${top} h ${STEP_WIDTH}`, { stroke: color, strokeWidth: 2.5 }),
@@ -90,8 +90,8 @@ const plate: PlateSource = {
   id: 76,
   title: 'The point of no return',
   body: [
-    'A migration flag looks equally reversible at every stage: the control still has an off position. What changes is whether the data behind that position is true. While both stores receive every write, going back costs one edit.',
-    'The edge comes earlier than most plans say. Dropping the old tables feels like the dangerous moment, but they started to go stale when writes to them stopped. With an example rate of 500 orders an hour, switching back six hours later hides 3,000 orders, and new writes then split the history across both stores. From there, returning is a second migration that needs its own code. Give the step that ends old writes a separate approval, and once it is taken, remove the off position so that nobody reaches for it during an incident.',
+    'A migration flag looks equally reversible at every stage: the control still has an off position. What changes is whether the old store behind that position is up to date. While both stores receive every write, going back costs one edit.',
+    'The point of no return comes earlier than most plans say. Dropping the old tables feels like the dangerous moment, but they started to go stale when writes to them stopped. In a shop that takes, say, 500 orders an hour, switching back six hours later hides 3,000 of them, and new writes then split the history across both stores. From there, returning is a second migration that needs its own code. Give the step that ends old writes a separate approval, and once it is taken, remove the off position so that nobody reaches for it during an incident.',
   ].join('\n\n'),
   checks: [
     'Name the first irreversible step in the rollout plan.',

@@ -5,12 +5,11 @@ import {
   drawCircle,
   drawCrossMark,
   drawPath,
-  drawPolygon,
   drawRectangle,
   drawText,
-  getPolarPoint,
 } from '../../drawing';
 import type { ColorName, Point, Shape } from '../../drawing';
+import { drawDiamond } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const UPPER_Y = 48;
@@ -40,9 +39,8 @@ function drawOldMessage(center: Point): Shape[] {
 }
 
 function drawNewMessage(center: Point): Shape[] {
-  const corners = [0, 90, 180, 270].map((degrees) => getPolarPoint(center, 14, degrees));
   return [
-    drawPolygon(corners, { fill: 'subject' }),
+    drawDiamond(center, 14, { fill: 'subject' }),
     drawText('v2', center, { color: 'background', anchor: 'middle' }),
   ];
 }
@@ -99,7 +97,7 @@ const plate: PlateSource = {
   title: 'Messages outlive the flag',
   body: [
     'A queue separates the time a message is written from the time it is read. If producer and consumer both consult the flag to pick a format, they consult it at different moments, and any change strands whatever was waiting in between.',
-    'With an example backlog of 12,000 events draining at 20 a second, the new format keeps arriving for ten minutes after the rollback. A consumer that has obediently returned to the old parser rejects all of it, and on an ordered partition one rejected event can block the rest. Put the version inside the message and let the flag govern only the producer. Release readers for both formats before enabling it, and keep them for as long as a retry, a dead-letter queue or a replay could deliver either.',
+    'If 12,000 events are waiting and they drain at 20 a second, the new format keeps arriving for ten minutes after the rollback. A consumer that has obediently returned to the old parser rejects all of it, and on an ordered partition one rejected event can block the rest. Put the version inside the message and let the flag govern only the producer. Release readers for both formats before enabling it, and keep them for as long as a retry, a dead-letter queue or a replay could deliver either.',
   ].join('\n\n'),
   checks: [
     'Give the current consumer build a test queue with both formats interleaved.',

@@ -1,5 +1,6 @@
-import { drawArrow, drawBox, drawPolygon, drawText } from '../../drawing';
+import { drawArrow, drawBox, drawText } from '../../drawing';
 import type { Bounds, ColorName, Point, Shape } from '../../drawing';
+import { drawDecisionNode } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const QUESTIONS: { text: string; bounds: Bounds }[] = [
@@ -91,25 +92,6 @@ const BRANCHES: { answer: string; points: Point[]; labelPoint: Point; color: Col
   },
 ];
 
-function drawQuestion({
-  text,
-  bounds: { x, y, width, height },
-}: (typeof QUESTIONS)[number]): Shape[] {
-  const middleY = y + height / 2;
-  const outline: Point[] = [
-    [x, middleY],
-    [x + 11, y],
-    [x + width - 11, y],
-    [x + width, middleY],
-    [x + width - 11, y + height],
-    [x + 11, y + height],
-  ];
-  return [
-    drawPolygon(outline, { fill: 'panel', stroke: 'line' }),
-    drawText(text, [x + width / 2, middleY], { anchor: 'middle' }),
-  ];
-}
-
 function drawDiagram(): Shape[] {
   return [
     drawText('example', [344, 20], { color: 'muted', anchor: 'end' }),
@@ -117,7 +99,7 @@ function drawDiagram(): Shape[] {
       drawArrow(points, { stroke: color }),
       drawText(answer, labelPoint, { color }),
     ]),
-    ...QUESTIONS.flatMap(drawQuestion),
+    ...QUESTIONS.map(({ text, bounds }) => drawDecisionNode(text, bounds)),
     ...OUTCOMES.map(({ text, x, width, color }) =>
       drawBox(
         text,
@@ -132,8 +114,8 @@ const plate: PlateSource = {
   id: 80,
   title: 'Set rollback criteria first',
   body: [
-    "Halfway through a launch, every bad number has a hopeful explanation and the people watching have weeks invested in the result. Criteria agreed the day before turn that argument into a lookup. They should be usable by whoever is on call, without permission from the feature's author.",
-    'Order the questions by how permanent the harm is. In this sample tree, a single wrong charge or damaged record ends the rollout. Raised errors first prompt a comparison with the control group: if both groups suffer equally, the cause may lie elsewhere, so hold and investigate. Calm graphs permit the next step only after enough traffic has passed. Choose your own figures, and put a time limit on doubt; a hold that nobody can explain within half an hour becomes a rollback.',
+    'Halfway through a launch, every bad number has a hopeful explanation and the people watching have weeks invested in the result. Criteria agreed the day before turn that argument into a lookup. They should be usable by any responder, without permission from the feature’s author.',
+    'Order the questions by how permanent the harm is. In this sample tree, a single wrong charge or damaged record ends the rollout. Raised errors first prompt a comparison with the control group: if both groups suffer equally, the cause may lie elsewhere, so hold and investigate. Calm graphs permit the next step only after enough traffic has passed. Choose your own figures, and give doubt a deadline: a hold that nobody can explain within half an hour becomes a rollback.',
   ].join('\n\n'),
   checks: [
     'Ask someone outside the project to reach a verdict from the live dashboard.',

@@ -46,7 +46,7 @@ function drawFixLabel({ day, name }: (typeof FIXES)[number]): Shape[] {
       ],
       { strokeWidth: 1 },
     ),
-    drawText(`fix\n${name}`, [x + 7, previousY + 3]),
+    drawText(`fix\n${name}`, [x + 7, previousY + 9]),
   ];
 }
 
@@ -125,7 +125,7 @@ function drawDiagram(): Shape[] {
       ],
     ),
     drawPath(`M 52 ${gateY} H 342`, { stroke: 'subject' }),
-    drawText('gate', [342, gateY - 8], { color: 'subject', anchor: 'end', isBold: true }),
+    drawText('gate', [46, gateY + 14], { color: 'subject', anchor: 'end', isBold: true }),
     ...DAILY_MISMATCH_PERCENTS.map(drawDay),
     ...FIXES.flatMap(drawFixLabel),
     ...drawComparison(),

@@ -88,12 +88,12 @@ const plate: PlateSource = {
   title: 'Side effects stay done',
   body: [
     'Turning a flag off changes the next decision. It has no reach over an e-mail in an inbox, a charge on a card or an order that a warehouse has accepted. Each needs a compensating action, which is a new event with costs of its own: a refund leaves two lines on the statement.',
-    "Picture a renewal feature that runs wrongly for twenty minutes and sends 1,200 notices, takes 85 payments and books 40 parcels. The switch takes a second, and the repair takes days, most of them spent working out who was affected. Store the flag's variant with every outward action and that list becomes one query. During early stages, delaying such actions in a queue gives you time to cancel them. Give each repair an idempotency key, so that a rerun cannot refund anyone twice.",
+    'In twenty minutes, a faulty renewal feature could send 1,200 notices, take 85 payments and book 40 parcels. The switch takes a second, and the repair takes days, most of them spent working out who was affected. Store the flag’s variant with every outward action and that list becomes one query. During early stages, delaying such actions in a queue gives you time to cancel them. Give each repair a unique ID (an idempotency key), so that a rerun cannot refund anyone twice.',
   ].join('\n\n'),
   checks: [
     'List every call in the new path that leaves your system.',
     'Produce the affected customers for a chosen ten-minute period.',
-    'Find out whether scheduled sends are cancelled when the flag goes off.',
+    'Schedule a test e-mail, switch the flag off and see whether it still arrives.',
   ],
   altText:
     'A switch is off inside the system boundary, but e-mails, charges and parcels have already crossed it and need a correction, a refund and a recall.',

@@ -1,12 +1,6 @@
-import {
-  drawArrow,
-  drawCheckMark,
-  drawCircle,
-  drawCrossMark,
-  drawRectangle,
-  drawText,
-} from '../../drawing';
+import { drawArrow, drawRectangle, drawText } from '../../drawing';
 import type { Point, Shape, ShapeStyle } from '../../drawing';
+import { drawStatusBadge } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 type RequestFormat = 'old' | 'new';
@@ -44,8 +38,7 @@ function drawCell(cell: Cell, isCompatible: boolean): Shape[] {
       bounds,
       isCompatible ? { fill: 'panel' } : { fill: 'failure', fillOpacity: 0.22 },
     ),
-    drawCircle([x, y], 11, { fill: isCompatible ? 'safe' : 'failure' }),
-    isCompatible ? drawCheckMark([x, y], 'background') : drawCrossMark([x, y], 'background'),
+    drawStatusBadge([x, y], 11, isCompatible),
   ];
 }
 
@@ -118,7 +111,7 @@ const plate: PlateSource = {
   ].join('\n\n'),
   checks: [
     'Run contract tests for every pairing that exists in production.',
-    "Note in the server's rollback steps which flags must go off first.",
+    'Note in the server’s rollback steps which flags must go off first.',
     'Break down request errors by client and server version together.',
   ],
   altText:

@@ -7,19 +7,13 @@ import {
   drawRectangle,
   drawText,
 } from '../../drawing';
-import type { Point, Shape } from '../../drawing';
+import type { Shape } from '../../drawing';
+import { drawDeleteIcon } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const LIVE_Y = 64;
 const MIRROR_Y = 146;
 const SPLIT_X = 96;
-
-function drawBin([x, y]: Point): Shape {
-  return drawPath(
-    `M ${x - 11} ${y - 10} l 2 24 h 18 l 2 -24 m -26 0 h 30 m -20 0 v -4 h 10 v 4 m -9 6 v 12 m 8 -12 v 12`,
-    { stroke: 'subject' },
-  );
-}
 
 function drawDiagram(): Shape[] {
   return [
@@ -72,12 +66,12 @@ function drawDiagram(): Shape[] {
     drawArrow(
       [
         [242, MIRROR_Y],
-        [286, MIRROR_Y],
+        [292, MIRROR_Y],
       ],
       { stroke: 'subject', isDashed: true, strokeWidth: 2 },
     ),
-    drawBin([306, MIRROR_Y - 2]),
-    drawText('discarded', [306, 118], { color: 'subject', anchor: 'middle' }),
+    drawDeleteIcon([306, MIRROR_Y], 'subject'),
+    drawText('discarded', [306, 125], { color: 'subject', anchor: 'middle' }),
     drawArrow([
       [172, 166],
       [172, 178],
@@ -95,7 +89,7 @@ const plate: PlateSource = {
   id: 7,
   title: 'Dark launch',
   body: [
-    'In a dark launch, real requests are copied to the new implementation and its answers are thrown away. Users go on receiving the current response, while you learn how the replacement copes with production volume and with inputs that no test author imagined. The flag controls what share of traffic is copied.',
+    'In a dark launch, real requests are copied to the new implementation and its answers are thrown away. Users go on receiving the current response, and the replacement meets production volume and inputs that no test author imagined. The flag controls what share of traffic is copied.',
     'Discarding a response does not undo the work behind it. A mirrored order can still charge a card or send a second receipt, so outbound effects must be stubbed. Shared resources are the other trap: mirror every search into a service that reads the same database just as often, and search load on that database doubles. Send copies from a bounded background queue, and drop them when it fills, so that no live request ever waits for one.',
   ].join('\n\n'),
   checks: [

@@ -67,7 +67,7 @@ const plate: PlateSource = {
   id: 6,
   title: 'Deploy is not release',
   body: [
-    'A deploy puts code on the machines; a release lets people use it. With a flag between the two, a large feature can travel to production in small, dormant pieces, and the launch date stops depending on the build pipeline. In the drawing, three deploys deliver the feature before anyone sees it, and the release itself involves no deploy at all.',
+    'A deploy puts code on the machines; a release lets people use it. With a flag between the two, a large feature can travel to production in small, dormant pieces, and the launch date stops depending on the build pipeline. Here, three deploys deliver the feature before anyone sees it, and the release itself involves no deploy at all.',
     'Dormant does not mean harmless. Schema migrations, upgraded libraries and start-up code run whatever the flag says, and unreleased wording can be read in a downloaded bundle. There are also two histories to consult now. When errors climb on a Thursday and the last deploy was on Wednesday, the cause may be a flag change that woke code shipped on Monday.',
   ].join('\n\n'),
   checks: [

@@ -51,7 +51,7 @@ function drawDiagram(): Shape[] {
       ],
       { stroke: 'muted', strokeWidth: 1 },
     ),
-    drawText('more realistic', [346, 222], { color: 'muted', anchor: 'end' }),
+    drawText('outward: more realistic', [346, 222], { color: 'muted', anchor: 'end' }),
     drawArrow(
       [
         [12, 208],
@@ -59,7 +59,7 @@ function drawDiagram(): Shape[] {
       ],
       { stroke: 'muted', strokeWidth: 1 },
     ),
-    drawText('more forgiving', [12, 222], { color: 'muted' }),
+    drawText('inward: more forgiving', [12, 222], { color: 'muted' }),
   ];
 }
 
@@ -73,7 +73,7 @@ const plate: PlateSource = {
   checks: [
     'List the devices, languages and account sizes absent from the inner rings.',
     'Give each ring a way to report a problem from inside the feature.',
-    'Make sure that a volunteer can leave the beta.',
+    'Leave the beta as a volunteer would, and see the feature go.',
   ],
   altText:
     'Four concentric audiences widen from a team of 8 through staff and beta customers to 200,000 users, each revealing a different kind of problem.',

@@ -74,8 +74,8 @@ const plate: PlateSource = {
   id: 10,
   title: 'The last 1%',
   body: [
-    'A setting of 100% describes what the flag service would say to anyone who reached the percentage rule. Some clients never get that far. Old app versions lack the feature, cached values linger, an override matches earlier, or the fetch fails and the code uses its default.',
-    'Picture two million visits a day with 99% on the new path. The remainder rounds to nothing on a chart, yet it is 20,000 visits, and they are not a random selection: an override is often there because an important customer asked for it. Each cause needs a different remedy, and only the stale caches are sure to clear by waiting. Declare the rollout finished when the old path has gone silent, and keep its backend running until then.',
+    'A setting of 100% covers only the clients that reach the percentage rule, and some never get that far. Old app versions lack the feature, cached values linger, an override matches earlier, or the fetch fails and the code uses its default.',
+    'With two million visits a day and 99% on the new path, the remainder rounds to nothing on a chart, yet it is 20,000 visits, and they are not a random selection: an override is often there because an important customer asked for it. Each cause needs a different remedy, and only the stale caches are sure to clear by waiting. Declare the rollout finished when the old path has gone silent, and keep its backend running until then.',
   ].join('\n\n'),
   checks: [
     'Log every use of the old path with its reason and client version.',

@@ -85,7 +85,7 @@ const plate: PlateSource = {
   ].join('\n\n'),
   checks: [
     'Evaluate one user ID in every service and compare the buckets.',
-    'Restart an instance and see that its answers stay the same.',
+    'See that a user keeps the same bucket after a server restarts.',
     'Count the users who were served the feature and compare their share with the setting.',
   ],
   altText:

@@ -92,7 +92,7 @@ const plate: PlateSource = {
   id: 9,
   title: 'What 1% can detect',
   body: [
-    'A quiet canary is evidence only in proportion to the requests it has handled. If a fault strikes each request independently with probability p, the chance of meeting it at least once in n requests is 1 − (1 − p)ⁿ. Reaching 95% takes about 3 ÷ p requests.',
+    'A small rollout with no errors proves only as much as the number of requests it has handled. If a fault strikes each request independently with probability p, the chance of meeting it at least once in n requests is 1 − (1 − p)ⁿ. Reaching 95% takes about 3 ÷ p requests.',
     'A service with 500,000 requests a day, for instance, sends 5,000 through a 1% rollout. One day will almost certainly reveal a fault that hits one request in 1,000, but has only a 39% chance with one in 10,000. Being 95% sure of meeting that rarer fault takes six days, yet at full rollout it would cause 50 failures daily. Meeting a fault is also easier than noticing it: a single error must stand out from the usual noise.',
   ].join('\n\n'),
   checks: [

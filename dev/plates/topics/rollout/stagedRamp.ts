@@ -73,7 +73,7 @@ const plate: PlateSource = {
   title: 'A staged ramp',
   body: [
     'Each step of a ramp should answer a question that the previous step was too small to answer. Crashes show at 1%. A shift in error rate needs more traffic, slow queries need contention, and capacity limits may stay hidden until half the load has moved. The flat stretches, called holds, are where that evidence is collected.',
-    'The example plan takes ten days to reach everyone. Its steps multiply exposure by five, five, two and two, turning cautious as the absolute numbers grow: the final doubling adds as many users as all the earlier steps together. Ramps go wrong when the calendar does the promoting. If a hold ends and nobody has read its measurement, the right move is to stay put.',
+    'The example plan takes ten days to reach everyone. Its steps multiply exposure by five, five, two and two, turning cautious as the absolute numbers grow: the final doubling adds as many users as all the earlier steps together. Ramps go wrong when a step is taken only because its date has come. If a hold ends and nobody has read its measurement, the right move is to stay put.',
   ].join('\n\n'),
   checks: [
     'Give every stage a metric, a pass mark and a minimum duration.',

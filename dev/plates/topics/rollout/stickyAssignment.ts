@@ -1,12 +1,6 @@
-import {
-  drawCircle,
-  drawCrossMark,
-  drawPath,
-  drawPolygon,
-  drawText,
-  groupShapes,
-} from '../../drawing';
+import { drawCrossMark, drawPath, drawPolygon, drawText } from '../../drawing';
 import type { ColorName, Point, Shape } from '../../drawing';
+import { drawPerson } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const USER_COUNT = 20;
@@ -28,10 +22,7 @@ function drawUsers(y: number, getColor: (index: number) => ColorName): Shape[] {
     const x = LEFT_X + (index + 0.5) * USER_SPACING;
     const fill = getColor(index);
     const style = { fill, fillOpacity: fill === 'muted' ? 0.4 : 1 };
-    return groupShapes([
-      drawCircle([x, y - 6], 3.2, style),
-      drawPath(`M ${x - 4.5} ${y + 9} v -6 a 4.5 4.5 0 0 1 9 0 v 6 Z`, style),
-    ]);
+    return drawPerson([x, y], 11, style);
   });
 }
 
@@ -77,7 +68,7 @@ const plate: PlateSource = {
   title: 'Sticky assignment',
   body: [
     'Raising a percentage should only ever add people. Because each user keeps a fixed bucket and just the threshold moves, everyone included at 10% is still included at 25% and at 50%. Lowering it removes the newest arrivals first, and raising it again brings those same people back.',
-    'That promise lasts as long as the hash input does. Rename the key, recreate the flag or change its salt, and the whole population is dealt new buckets. Do so while moving from 25% to 50% and, on average, half of the existing users lose the feature even though the number went up. To them it looks like a fault: the editor they used yesterday has gone, perhaps with their drafts inside it.',
+    'That promise lasts as long as the hash input does. Rename the key, recreate the flag or change its salt (an extra input to the hash), and the whole population is dealt new buckets. Do so while moving from 25% to 50% and, on average, half of the existing users lose the feature even though the number went up. To them it looks like a fault: the editor they used yesterday has gone, perhaps with their drafts inside it.',
   ].join('\n\n'),
   checks: [
     'Save a sample of enabled IDs and re-evaluate it after each increase.',

@@ -67,7 +67,7 @@ const plate: PlateSource = {
   id: 14,
   title: 'Allow lists and deny lists',
   body: [
-    'An allow list forces a feature on for named IDs, and a deny list forces it off. Sooner or later an ID appears in both: sales adds a customer to the preview, then support excludes them after a damaged export. Let deny win, because wrongly withholding a feature is usually the cheaper error. The resulting audience is the allow list plus the rollout, minus the deny list.',
+    'An allow list forces a feature on for named IDs, and a deny list forces it off. Eventually an ID appears in both: sales adds a customer to the preview, then support excludes them after a damaged export. Let deny win, because wrongly withholding a feature is usually the cheaper error. The resulting audience is the allow list plus the rollout, minus the deny list.',
     'Lists take no notice of the percentage. Turning a rollout down to 0% leaves every allowed account enabled, which is an unpleasant discovery during an incident, and 100% still omits everyone denied. Only a master switch evaluated ahead of both lists stops the feature outright. Entries also outlive their reasons, so store who asked for each one and when it can go.',
   ].join('\n\n'),
   checks: [
@@ -76,7 +76,7 @@ const plate: PlateSource = {
     'List stable IDs, since e-mail addresses change.',
   ],
   altText:
-    'Overlapping circles for the rollout, allow list and deny list show the deny list covering both others, beside the order in which they are checked.',
+    'Overlapping circles for the rollout, allow list and deny list show the deny list overriding both others, beside the order in which they are checked.',
   drawDiagram,
 };
 

@@ -1,5 +1,6 @@
 import { drawCircle, drawPath, drawRectangle, drawText } from '../../drawing';
 import type { ColorName, Point, Shape, ShapeStyle } from '../../drawing';
+import { drawPerson } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const DEVICE_TOP = 48;
@@ -82,8 +83,7 @@ function drawUserBranch(devices: number[], left: number, onDevices: number[]): S
         { ...getNodeStyle([device], onDevices), cornerRadius: 2 },
       ),
     ]),
-    drawPath(`M ${x - 7} ${y + 9} v -3 a 7 7 0 0 1 14 0 v 3 Z`, style),
-    drawCircle([x, y - 6], 4, style),
+    drawPerson([x, y], 14, style),
   ];
 }
 

@@ -1,5 +1,6 @@
-import { drawArrow, drawCircle, drawPath, drawRectangle, drawText } from '../../drawing';
-import type { ColorName, Point, Shape } from '../../drawing';
+import { drawArrow, drawCircle, drawRectangle, drawText } from '../../drawing';
+import type { ColorName, Shape } from '../../drawing';
+import { drawDatabase } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const FLAG_X = 134;
@@ -8,7 +9,7 @@ const ADMIN_Y = 76;
 const EMPLOYEE_Y = 124;
 const DIRECT_CALL_Y = 188;
 
-function drawWall(x: number, top: number, bottom: number, fill: ColorName): Shape[] {
+function drawAccessCheck(x: number, top: number, bottom: number, fill: ColorName): Shape[] {
   const gapRadius = 9;
   return [
     drawRectangle(
@@ -19,16 +20,6 @@ function drawWall(x: number, top: number, bottom: number, fill: ColorName): Shap
       { x: x - 4, y: ADMIN_Y + gapRadius, width: 8, height: bottom - ADMIN_Y - gapRadius },
       { fill, cornerRadius: 2 },
     ),
-  ];
-}
-
-function drawDatabase([x, y]: Point): Shape[] {
-  return [
-    drawPath(`M ${x - 22} ${y - 18} a 22 7 0 0 1 44 0 v 36 a 22 7 0 0 1 -44 0 Z`, {
-      fill: 'panel',
-      stroke: 'line',
-    }),
-    ...[-18, -6, 6].map((offset) => drawPath(`M ${x - 22} ${y + offset} a 22 7 0 0 0 44 0`)),
   ];
 }
 
@@ -46,8 +37,8 @@ function drawDiagram(): Shape[] {
     drawText('SERVER', [336, 212], { color: 'muted', anchor: 'end' }),
     drawText('flag', [FLAG_X, 30], { color: 'subject', anchor: 'middle', isBold: true }),
     drawText('permission', [PERMISSION_X, 30], { color: 'safe', anchor: 'middle', isBold: true }),
-    ...drawWall(FLAG_X, 42, 142, 'subject'),
-    ...drawWall(PERMISSION_X, 42, 218, 'safe'),
+    ...drawAccessCheck(FLAG_X, 42, 142, 'subject'),
+    ...drawAccessCheck(PERMISSION_X, 42, 218, 'safe'),
     drawText('administrator', [22, ADMIN_Y - 13]),
     drawArrow(
       [
@@ -56,7 +47,11 @@ function drawDiagram(): Shape[] {
       ],
       { strokeWidth: 2 },
     ),
-    ...drawDatabase([310, ADMIN_Y]),
+    drawDatabase(
+      [310, ADMIN_Y],
+      { width: 44, height: 36, segmentCount: 3 },
+      { fill: 'panel', stroke: 'line' },
+    ),
     drawText('payroll', [310, 114], { anchor: 'middle' }),
     drawText('employee', [22, EMPLOYEE_Y - 13]),
     drawArrow(
@@ -87,7 +82,7 @@ const plate: PlateSource = {
   title: 'Flags are not authorisation',
   body: [
     'A flag answers “is this feature available yet?” and a permission answers “may this person do this to that record?” Hiding a button deals with the first question only. Anything evaluated in a browser or on a phone is under its owner’s control, and the endpoint behind the button can be called without the app.',
-    'Consider a payroll export shown only to a segment of administrators. If the endpoint assumes that all callers came through that screen, any signed-in employee can download the file. Moving the flag to the server is not enough: it may be cached, and one day it will be set to 100% or removed during cleanup, taking the protection with it. Keep a separate permission check on every request, based on identity that the server has verified.',
+    'A payroll export, say, is shown only to a segment of administrators. If the endpoint assumes that all callers came through that screen, any signed-in employee can download the file. Moving the flag to the server is not enough: it may be cached, and one day it will be set to 100% or removed during cleanup, taking the protection with it. Keep a separate permission check on every request, based on identity that the server has verified.',
   ].join('\n\n'),
   checks: [
     'With a test account that lacks the role, call your endpoint and expect a refusal.',

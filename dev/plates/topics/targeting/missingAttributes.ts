@@ -70,10 +70,10 @@ const plate: PlateSource = {
   title: 'Missing attributes',
   body: [
     'Every condition has a third case besides true and false: the attribute was never supplied. Background jobs have no browser, a first launch has no profile, and a location lookup can time out. Many evaluators treat any comparison with a missing value as a non-match, without raising an error.',
-    'Under that convention, two rules that read alike part company. “Country is not DE” skips a user with no country, while negating “country is DE” includes them. An exclusion written the second way exposes the feature in Germany whenever the lookup fails. Other evaluators, and plain inequality in most programming languages, draw the line elsewhere. Avoid relying on either behaviour by adding a first rule that says what an unknown country should get.',
+    'Under that convention, two rules that read alike part company. “Country is not DE” skips a user with no country, while negating “country is DE” includes them. An exclusion written the second way exposes the feature in Germany whenever the lookup fails. Other evaluators, and plain inequality in most programming languages, treat a missing value differently again. Avoid relying on either behaviour by adding a first rule that says what an unknown country should get.',
   ].join('\n\n'),
   checks: [
-    'Evaluate the flag with the attribute absent, null and empty.',
+    'Try each rule with the attribute absent, null and empty.',
     'Measure how often each caller omits it.',
     'Compare the attribute’s spelling and type across services.',
   ],

@@ -77,7 +77,7 @@ const plate: PlateSource = {
   title: 'Rule order: first match wins',
   body: [
     'Targeting rules are read from the top, and evaluation stops at the first that matches. A rule therefore sees only the people whom everything above it passed over. Its position is part of its meaning, and dragging it up or down is a behaviour change although no condition was edited.',
-    'Follow 1,000 imagined users, 200 of them in Germany, where the feature is not yet approved. The first rule enables it for 300 Pro customers. Sixty of those are German, and they leave the cascade before the rule meant to exclude them, which catches just 140. The 25% rule then draws on the remaining 560. In all, 440 users have the feature. Put prohibitions first, named audiences next and percentages last.',
+    'Of 1,000 imagined users, 200 are in Germany, where the feature is not yet approved. The first rule enables it for 300 Pro customers. Sixty of those are German, and they leave the cascade before the rule meant to exclude them, which catches just 140. The 25% rule then draws on the remaining 560. In all, 440 users have the feature. Put prohibitions first, named audiences next and percentages last.',
   ].join('\n\n'),
   checks: [
     'Evaluate a user who matches two rules with opposite results.',

@@ -78,7 +78,7 @@ const plate: PlateSource = {
   title: 'Tenant size skews exposure',
   body: [
     'Bucketing by account counts a sole trader and a national retailer as one each. Your database does not. In business software a few tenants commonly generate most of the work, so the percentage on the flag says little about the load or revenue at stake.',
-    'The twenty accounts modelled here shrink with rank, and the largest sends 35% of all requests. Enabling two of them is 10% of accounts, yet could be anything from 2% of traffic to 50%; this draw gives 37%. A light draw misleads too, because the rollout looks effortless until one small increase happens to include the giant. Take the biggest tenants out of the percentage rule and schedule each by name, after mid-sized accounts have proved the feature.',
+    'The twenty accounts modelled here shrink with rank, and the largest sends 35% of all requests. Enabling two of them is 10% of accounts, yet could be anything from 2% of traffic to 50%; the pair shown sends 37%. Picking only small accounts misleads too, because the rollout looks effortless until one small increase happens to include the giant. Take the biggest tenants out of the percentage rule and schedule each by name, after mid-sized accounts have proved the feature.',
   ].join('\n\n'),
   checks: [
     'Total last week’s requests for the accounts that the next step will add.',

@@ -67,7 +67,7 @@ const plate: PlateSource = {
   checks: [
     'Try the rule with the versions just below and above its threshold.',
     'Send a pre-release version and one that cannot be parsed.',
-    'Keep a separate threshold for each platform.',
+    'Give iOS, Android and the web a version threshold each.',
   ],
   altText:
     'Six versions in numeric order are joined by crossing lines to their text order, where a rule for at least 2.10.0 gets three of them wrong.',

@@ -77,7 +77,7 @@ const plate: PlateSource = {
   title: 'Every flag doubles the combinations',
   body: [
     'With n independent on/off flags, a system has 2ⁿ configurations. Six flags give 64, and running the suite once with everything off and once with everything on visits just two of them. Percentage rollouts make the mixtures real: when all six are part-way out, different customers occupy different leaves of the tree at the same moment.',
-    'Faster machines cannot keep up. At an illustrative minute per run, ten flags take 17 hours and twenty take two years. What helps is making the exponent smaller. Flags that share no code, data or screen can be tested in separate groups, whose costs add instead of multiplying: twenty flags in five isolated groups of four need at most 5 × 16 = 80 runs. Deleting a single finished flag halves the combinations of its group.',
+    'Faster machines cannot keep up. If each run lasts a minute, ten flags take 17 hours and twenty take two years. What helps is making the exponent smaller. Flags that share no code, data or screen can be tested in separate groups, whose costs add instead of multiplying: twenty flags in five isolated groups of four need at most 5 × 16 = 80 runs. Deleting a single finished flag halves the combinations of its group.',
   ].join('\n\n'),
   checks: [
     'Count the flags that one request to your busiest endpoint evaluates.',

@@ -75,10 +75,10 @@ const plate: PlateSource = {
   title: 'The off path decays',
   body: [
     'Once a rollout reaches 100%, traffic stops exercising the old code, while the system around it keeps moving. A column is renamed, a credential expires, a template loses a variable. Nothing reports the damage, and the flag goes on looking like a way back.',
-    'A simple model shows the pace. Give each merged change a 1% chance of breaking the unused path, independently of the others; after n changes it works with probability 0.99ⁿ. That falls to a half at 69 changes and to 13% at 200, which is ten weeks for a team merging 20 a week. A weekly test, with repairs, keeps the figure near 82% at worst. The rates are invented, but the lesson holds for any others: a passing result ages with every change since. Keep running the off test, or remove the flag and stop counting on it.',
+    'A simple model shows the pace. Give each merged change a 1% chance of breaking the unused path, independently of the others; after n changes it works with probability 0.99ⁿ. That falls to a half at 69 changes and to 13% at 200, which is ten weeks for a team merging 20 a week. A weekly test, with repairs, keeps the figure near 82% at worst. Whatever your real rates are, a passing test means less with every change merged after it. Keep running the off test, or remove the flag and stop counting on it.',
   ].join('\n\n'),
   checks: [
-    'Find the date on which the off path last served a real request.',
+    'Ask the logs when the off path last served a real request.',
     'Look for off-path tests that have been skipped or quarantined.',
     'Call the old path’s dependencies with its production credentials.',
   ],

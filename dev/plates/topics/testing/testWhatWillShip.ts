@@ -71,7 +71,7 @@ const plate: PlateSource = {
   title: 'Test what will ship',
   body: [
     'Of all the ways your flags could be set, three matter most to the next release. Current is what production holds now, and the new build meets it the moment it is deployed. Next is current plus the changes you plan. Fallback is the set of defaults compiled into the code, which takes over when no flag values can be loaded.',
-    'Teams often test a fourth set instead: whatever has accumulated in staging. In the shop pictured, staging might have reviews and basket both on, hiding the fact that reviews calls a component only the new basket loads. Production gets reviews alone and breaks. Build the test configurations from an export of the real environment, and treat a flag that is partly rolled out as two current values, because customers are on both.',
+    'Teams often test a fourth set instead: whatever has accumulated in staging. In the shop pictured, staging might have reviews and basket both on, hiding the fact that the reviews feature calls a component only the new basket loads. Production gets reviews alone and breaks. Build the test configurations from an export of the real environment, and treat a flag that is partly rolled out as two current values, because customers are on both.',
   ].join('\n\n'),
   checks: [
     'Compare the pipeline’s flag export with production on the day of release.',

@@ -1,14 +1,6 @@
-import {
-  drawArrow,
-  drawBox,
-  drawCircle,
-  drawLine,
-  drawPath,
-  drawPolygon,
-  drawRectangle,
-  drawText,
-} from '../../drawing';
+import { drawArrow, drawBox, drawLine, drawRectangle, drawText } from '../../drawing';
 import type { ColorName, Point, Shape } from '../../drawing';
+import { drawDiamond, drawPerson } from '../../icons';
 import type { PlateSource } from '../../plateSource';
 
 const CUSTOMER_Y = 84;
@@ -16,21 +8,15 @@ const STAFF_Y = 174;
 const ORDER_IS_TEST = [false, false, true, false, false, true, false];
 const FILTER_CENTER: Point = [246, 129];
 
-function drawPerson([x, y]: Point, fill: ColorName): Shape[] {
-  return [
-    drawCircle([x, y - 4], 3, { fill }),
-    drawPath(`M ${x - 5} ${y + 6} a 5 5.5 0 0 1 10 0 Z`, { fill }),
-  ];
-}
-
 function drawCohort(count: number, centerY: number, color: ColorName): Shape[] {
   const rowCount = Math.ceil(count / 4);
   return Array.from({ length: count }, (_, index) =>
     drawPerson(
       [22 + (index % 4) * 14, centerY + (Math.floor(index / 4) - (rowCount - 1) / 2) * 18],
-      color,
+      10,
+      { fill: color },
     ),
-  ).flat();
+  );
 }
 
 function drawOrders(): Shape[] {
@@ -102,15 +88,7 @@ function drawDiagram(): Shape[] {
       ],
       { stroke: 'subject' },
     ),
-    drawPolygon(
-      [
-        [filterX - 13, filterY],
-        [filterX, filterY - 13],
-        [filterX + 13, filterY],
-        [filterX, filterY + 13],
-      ],
-      { fill: 'safe' },
-    ),
+    drawDiamond(FILTER_CENTER, 13, { fill: 'safe' }),
     drawText('route by\ntest marker', [266, filterY], { color: 'safe' }),
     drawBox('payments\nwarehouse\nrevenue', { x: 266, y: 42, width: 78, height: 56 }),
     drawBox(

@@ -88,7 +88,7 @@ const plate: PlateSource = {
   title: 'Write with it on, read with it off',
   body: [
     'Most tests create their data and read it back under one flag value. Real records last longer than that: a basket saved on Monday with the flag on may be opened on Tuesday after it has been turned off. Two writers and two readers make four routes, and fixed-value tests walk only the two straight ones.',
-    'Take a change that stores prices in pence and adds a unit field. Its author remembers old rows, so the new reader handles both forms. The old reader has never heard of the field and shows 1250 pence as £1,250, a hundred times the price, without raising any error. Catch this with a single scenario that keeps its database throughout: write, switch on, read and write, switch off, then read everything. If the last step fails, ship a tolerant reader before enabling the writer.',
+    'One such change starts storing prices in pence and adds a unit field. Its author remembers old rows, so the new reader handles both forms. The old reader has never heard of the field and shows 1250 pence as £1,250, a hundred times the price, without raising any error. Catch this with a single scenario that keeps its database throughout: write, switch on, read and write, switch off, then read everything. If the last step fails, ship a tolerant reader before enabling the writer.',
   ].join('\n\n'),
   checks: [
     'Create a record with the flag on, then open and edit it with the flag off.',

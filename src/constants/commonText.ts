@@ -6,6 +6,8 @@ export const COMMON_TEXT = {
   done: 'Done',
   retry: 'Retry',
   dismiss: 'Dismiss',
+  readAll: 'Read all',
+  readLess: 'Read less',
   addFlag: 'Add flag',
   addDecision: 'Add decision',
   importCsv: 'Import CSV',

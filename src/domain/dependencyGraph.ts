@@ -62,9 +62,9 @@ export function getFlagLinks(graph: DependencyGraph, flagId: string): FlagLinks 
   };
 }
 
-/** Returns the active flags that directly require `flagId`. */
-export function getActiveDependents(graph: DependencyGraph, flagId: string): Flag[] {
+/** Returns the keys of the active flags that directly require `flagId`. */
+export function getActiveDependentKeys(graph: DependencyGraph, flagId: string): string[] {
   return getFlagLinks(graph, flagId)
-    .requiredBy.map(({ flag }) => flag)
-    .filter(isActiveFlag);
+    .requiredBy.filter(({ flag }) => isActiveFlag(flag))
+    .map(({ flag }) => flag.key);
 }

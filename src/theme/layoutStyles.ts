@@ -5,7 +5,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   /** Lets text inside a row wrap instead of overflowing. */
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   /** A row that continues on the next line when text is large. */
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },

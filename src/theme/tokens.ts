@@ -83,6 +83,9 @@ export const RADIUS = { pill: 8, control: 12, card: 14, sheet: 24 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 760;
 
+/** Below these window sizes, decoration gives way to content. */
+export const SMALL_WINDOW = { width: 360, height: 640 } as const;
+
 /** The largest text scale for labels inside a shape that cannot grow, such as a badge. */
 export const COMPACT_FONT_SCALE = 1.3;
 
@@ -94,19 +97,27 @@ export const TYPEFACES = {
   mono: 'JetBrainsMono_500Medium',
 } as const;
 
+/** For the variants that show figures in columns. */
+const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] } satisfies TextStyle;
+
 export const TEXT_STYLES = {
   metric: { fontFamily: TYPEFACES.bold, fontSize: 28, lineHeight: 34 },
   headline: { fontFamily: TYPEFACES.bold, fontSize: 23, lineHeight: 31 },
   title: { fontFamily: TYPEFACES.bold, fontSize: 20, lineHeight: 26 },
-  figure: { fontFamily: TYPEFACES.bold, fontSize: 17, lineHeight: 21 },
-  heading: { fontFamily: TYPEFACES.bold, fontSize: 15, lineHeight: 21 },
+  figure: { fontFamily: TYPEFACES.bold, fontSize: 17, lineHeight: 21, ...TABULAR_FIGURES },
+  heading: { fontFamily: TYPEFACES.bold, fontSize: 15, lineHeight: 21, ...TABULAR_FIGURES },
   button: { fontFamily: TYPEFACES.semiBold, fontSize: 15, lineHeight: 20 },
   paragraph: { fontFamily: TYPEFACES.medium, fontSize: 15, lineHeight: 23 },
   body: { fontFamily: TYPEFACES.medium, fontSize: 14, lineHeight: 20 },
   bodyStrong: { fontFamily: TYPEFACES.semiBold, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: TYPEFACES.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: TYPEFACES.medium, fontSize: 12, lineHeight: 17 },
-  captionStrong: { fontFamily: TYPEFACES.semiBold, fontSize: 12, lineHeight: 17 },
+  captionStrong: {
+    fontFamily: TYPEFACES.semiBold,
+    fontSize: 12,
+    lineHeight: 17,
+    ...TABULAR_FIGURES,
+  },
   micro: { fontFamily: TYPEFACES.semiBold, fontSize: 11, lineHeight: 14 },
   keyLarge: { fontFamily: TYPEFACES.mono, fontSize: 18, lineHeight: 24 },
   key: { fontFamily: TYPEFACES.mono, fontSize: 14, lineHeight: 20 },

@@ -26,7 +26,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color], fontVariant: ['tabular-nums'] }, style]}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
       {...textProps}
     />
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { IconName } from '../../theme/appearance';
 import { layoutStyles } from '../../theme/layoutStyles';
-import { SPACING } from '../../theme/tokens';
+import { SMALL_WINDOW, SPACING } from '../../theme/tokens';
 import { ActionButton } from './ActionButton';
 import type { ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
@@ -27,9 +27,10 @@ export function EmptyState({
   message,
   actions = [],
 }: EmptyStateProps): ReactNode {
+  const hasRoomForDrawing = useWindowDimensions().height >= SMALL_WINDOW.height;
   return (
     <View style={styles.container}>
-      <EmptyStateDrawing icon={icon} badgeIcon={badgeIcon} />
+      {hasRoomForDrawing && <EmptyStateDrawing icon={icon} badgeIcon={badgeIcon} />}
       <AppText role="heading" variant="title" style={layoutStyles.centeredText}>
         {title}
       </AppText>

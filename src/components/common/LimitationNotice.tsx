@@ -43,5 +43,5 @@ export function LimitationNotice(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  check: { flexGrow: 1, minWidth: '50%', maxWidth: '100%' },
+  check: { flexGrow: 1, flexBasis: 148 },
 });

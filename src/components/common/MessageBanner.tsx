@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { IconName } from '../../theme/appearance';
 import { layoutStyles } from '../../theme/layoutStyles';
-import { RADIUS, SPACING, TONE_COLORS } from '../../theme/tokens';
+import { RADIUS, SPACING, TONE_COLORS, TYPEFACES } from '../../theme/tokens';
 import type { Tone } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppIcon } from './AppIcon';
@@ -22,11 +22,19 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 interface MessageBannerProps {
   tone: Tone;
   message: string;
+  /** Flag keys in `message`, which are set in the key typeface. */
+  flagKeys?: string[];
   icon?: IconName;
   action?: TextActionProps;
 }
 
-export function MessageBanner({ tone, message, icon, action }: MessageBannerProps): ReactNode {
+export function MessageBanner({
+  tone,
+  message,
+  flagKeys = [],
+  icon,
+  action,
+}: MessageBannerProps): ReactNode {
   const { colors } = useAppTheme();
   const { foreground, container } = TONE_COLORS[tone];
   return (
@@ -37,7 +45,15 @@ export function MessageBanner({ tone, message, icon, action }: MessageBannerProp
       <AppIcon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View style={[layoutStyles.fill, layoutStyles.spacedRow, styles.body]}>
         <AppText color={foreground} style={[layoutStyles.shrink, styles.message]}>
-          {message}
+          {message.split(/([^\s,]+)/).map((word, index) =>
+            flagKeys.includes(word) ? (
+              <Text key={index} style={styles.key}>
+                {word}
+              </Text>
+            ) : (
+              word
+            ),
+          )}
         </AppText>
         {action && <TextAction color={foreground} {...action} />}
       </View>
@@ -55,5 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   body: { rowGap: SPACING.xs },
+  key: { fontFamily: TYPEFACES.mono },
   message: { fontSize: 13, lineHeight: 19 },
 });

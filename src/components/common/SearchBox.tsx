@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { COMMON_TEXT } from '../../constants/commonText';
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPEFACES } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, TYPEFACES } from '../../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../../theme/useAppTheme';
 import { AppIcon } from './AppIcon';
 import { IconAction } from './IconAction';
@@ -19,7 +19,7 @@ export function SearchBox({ placeholder, value, onChange, autoFocus }: SearchBox
   const { colors } = useAppTheme();
   return (
     <View style={styles.box}>
-      <AppIcon name="magnify" size={22} />
+      <AppIcon name="magnify" size={20} />
       <TextInput
         aria-label={placeholder}
         placeholder={placeholder}
@@ -51,8 +51,8 @@ const useStyles = createThemedStyles((colors) => ({
     height: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.md,
+    gap: 6,
+    paddingLeft: 10,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,

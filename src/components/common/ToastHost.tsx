@@ -39,12 +39,14 @@ export function ToastHost({ isInDialog = false }: { isInDialog?: boolean }): Rea
     <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <View role="alert" style={styles.toast}>
         <AppIcon name={icon} color="onInverseSurface" />
-        <AppText color="onInverseSurface" style={[layoutStyles.fill, styles.message]} isCompact>
-          {toast.message}
-        </AppText>
-        {toast.onRetry && (
-          <TextAction label={COMMON_TEXT.retry} color="inversePrimary" onPress={toast.onRetry} />
-        )}
+        <View style={[layoutStyles.fill, layoutStyles.spacedRow, styles.body]}>
+          <AppText color="onInverseSurface" style={layoutStyles.shrink} isCompact>
+            {toast.message}
+          </AppText>
+          {toast.onRetry && (
+            <TextAction label={COMMON_TEXT.retry} color="inversePrimary" onPress={toast.onRetry} />
+          )}
+        </View>
         <IconAction
           icon="close"
           size={18}
@@ -71,5 +73,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: '0 6px 16px rgba(6, 18, 34, 0.3)',
   },
-  message: { paddingVertical: SPACING.md },
+  body: { rowGap: SPACING.xs, paddingVertical: SPACING.md },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CLEANUP_CHECKLIST_TEXT } from '../../constants/decisionText';
 import { describeDependents } from '../../constants/dialogText';
-import { getActiveDependents } from '../../domain/dependencyGraph';
+import { getActiveDependentKeys } from '../../domain/dependencyGraph';
 import type { Flag } from '../../domain/records';
 import { useRegister } from '../../hooks/useStores';
 import { selectDependencyGraph, selectIsPermanentFlag } from '../../store/registerSelectors';
@@ -29,9 +29,7 @@ function ChecklistItem({ text, isWarning }: { text: string; isWarning: boolean }
 
 /** What still stands before a flag is removed. It warns and never blocks. */
 export function CleanupChecklist({ flag }: { flag: Flag }): ReactNode {
-  const dependentKeys = getActiveDependents(useRegister(selectDependencyGraph), flag.id).map(
-    ({ key }) => key,
-  );
+  const dependentKeys = getActiveDependentKeys(useRegister(selectDependencyGraph), flag.id);
   const isPermanent = useRegister((state) => selectIsPermanentFlag(state, flag));
   const hasDependents = dependentKeys.length > 0;
   return (

@@ -9,6 +9,7 @@ import { SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { CollapsibleText } from '../common/CollapsibleText';
 import { TonePill } from '../common/TonePill';
 
 interface DecisionEntryProps {
@@ -47,7 +48,7 @@ export function DecisionEntry({
           </View>
           {flagLabel}
         </View>
-        <AppText selectable>{decision.rationale}</AppText>
+        <CollapsibleText text={decision.rationale} />
         <View style={layoutStyles.row}>
           <TonePill label={DECIDER_ROLE_LABELS[decision.deciderRole]} />
         </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DELETE_FLAG_TEXT, describeDependents } from '../../constants/dialogText';
-import { getActiveDependents } from '../../domain/dependencyGraph';
+import { getActiveDependentKeys } from '../../domain/dependencyGraph';
 import type { Flag } from '../../domain/records';
 import { useRetryableAction } from '../../hooks/useRetryableAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -20,7 +20,7 @@ interface DeleteFlagDialogProps {
 
 export function DeleteFlagDialog({ flag, onCancel, onDeleted }: DeleteFlagDialogProps): ReactNode {
   const context = useServiceContext();
-  const dependents = getActiveDependents(useRegister(selectDependencyGraph), flag.id);
+  const dependentKeys = getActiveDependentKeys(useRegister(selectDependencyGraph), flag.id);
   const deletion = useRetryableAction(async () => {
     await deleteFlag(context, flag.id);
     const message = DELETE_FLAG_TEXT.formatDeleted(flag.key);
@@ -40,10 +40,11 @@ export function DeleteFlagDialog({ flag, onCancel, onDeleted }: DeleteFlagDialog
       }}
     >
       <AppText variant="key">{flag.key}</AppText>
-      {dependents.length > 0 && (
+      {dependentKeys.length > 0 && (
         <MessageBanner
           tone="warning"
-          message={describeDependents(dependents.map(({ key }) => key))}
+          message={describeDependents(dependentKeys)}
+          flagKeys={dependentKeys}
         />
       )}
       <AppText color="textSecondary">{DELETE_FLAG_TEXT.consequence}</AppText>

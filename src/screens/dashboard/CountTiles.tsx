@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { TouchTarget } from '../../components/common/TouchTarget';
 import { DASHBOARD_TEXT } from '../../constants/dashboardText';
 import type { DashboardSummary } from '../../domain/dashboardSummary';
 import { useOpenFlagList } from '../../hooks/useOpenFlagList';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SMALL_WINDOW, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 import { formatNumber } from '../../utils/format';
 
@@ -14,13 +14,14 @@ export function CountTiles({ summary }: { summary: DashboardSummary }): ReactNod
   const styles = useStyles();
   const openFlagList = useOpenFlagList();
   const countVariant = summary.totalCount < 1000 ? 'metric' : 'title';
+  const minWidth = useWindowDimensions().width < SMALL_WINDOW.width ? 58 : 76;
 
   function renderTile(label: string, flagCount: number, onPress: () => void): ReactNode {
     return (
       <TouchTarget
         label={DASHBOARD_TEXT.formatTile(label, flagCount)}
         onPress={onPress}
-        style={styles.tile}
+        style={[styles.tile, { minWidth }]}
       >
         <AppText variant={countVariant} color="onHeader" isCompact>
           {formatNumber(flagCount)}
@@ -58,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
   pair: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 76,
+
     padding: 10,
     borderRadius: RADIUS.card,
     backgroundColor: colors.headerTile,

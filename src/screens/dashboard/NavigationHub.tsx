@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: SPACING.xs,
   },
   group: { flexGrow: 1, flexDirection: 'row' },
-  entry: { flexGrow: 1, minWidth: 57, alignItems: 'center', gap: 6 },
+  entry: { flexGrow: 1, minWidth: 58, paddingHorizontal: 3, alignItems: 'center', gap: 6 },
   iconTile: {
     width: 50,
     height: 48,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
+import { CollapsibleText } from '../../components/common/CollapsibleText';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconAction } from '../../components/common/IconAction';
 import { SectionHeading } from '../../components/common/SectionHeading';
@@ -32,30 +32,28 @@ export function DependenciesTab({ flag }: { flag: Flag }): ReactNode {
   function renderLink(link: LinkedFlag, relation: LinkRelation): ReactNode {
     const { note, id } = link.dependency;
     return (
-      <View key={id} style={layoutStyles.row}>
-        <TouchTarget
-          label={FLAG_DETAIL_TEXT.formatOpenFlag(link.flag.key)}
-          accessibilityHint={note ?? undefined}
-          onPress={() => navigation.push('FlagDetail', { flagId: link.flag.id })}
-          hitSlop={6}
-          style={layoutStyles.fill}
-        >
-          <FlagIdentity flag={link.flag} />
-          {note !== null && (
-            <AppText variant="caption" color="textSecondary">
-              {note}
-            </AppText>
+      <View key={id}>
+        <View style={layoutStyles.row}>
+          <TouchTarget
+            label={FLAG_DETAIL_TEXT.formatOpenFlag(link.flag.key)}
+
+            onPress={() => navigation.push('FlagDetail', { flagId: link.flag.id })}
+            hitSlop={6}
+            style={layoutStyles.fill}
+          >
+            <FlagIdentity flag={link.flag} />
+          </TouchTarget>
+          {isActiveFlag(flag) && (
+            <IconAction
+              icon="link-off"
+              size={22}
+              color="textSecondary"
+              label={FLAG_DETAIL_TEXT.formatRemoveLink(link.flag.key)}
+              onPress={() => setRemoval({ link, relation })}
+            />
           )}
-        </TouchTarget>
-        {isActiveFlag(flag) && (
-          <IconAction
-            icon="link-off"
-            size={22}
-            color="textSecondary"
-            label={FLAG_DETAIL_TEXT.formatRemoveLink(link.flag.key)}
-            onPress={() => setRemoval({ link, relation })}
-          />
-        )}
+        </View>
+        {note !== null && <CollapsibleText text={note} variant="caption" color="textSecondary" />}
       </View>
     );
   }

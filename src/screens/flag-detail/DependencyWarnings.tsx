@@ -11,9 +11,16 @@ export function DependencyWarnings({ flag }: { flag: Flag }): ReactNode {
   const warnings = useRegister((state) => selectFlagWarnings(state, flag.id));
   return (
     <IncrementalList
-      items={warnings.map(describeDependencyWarning)}
+      items={warnings}
       pageSize={5}
-      renderItem={(message) => <MessageBanner key={message} tone="warning" message={message} />}
+      renderItem={(warning, index) => (
+        <MessageBanner
+          key={index}
+          tone="warning"
+          message={describeDependencyWarning(warning)}
+          flagKeys={[warning.otherFlag, warning.viaFlag].flatMap((other) => other?.key ?? [])}
+        />
+      )}
     />
   );
 }

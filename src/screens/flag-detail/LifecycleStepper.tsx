@@ -57,7 +57,12 @@ export function LifecycleStepper({ lifecycle }: { lifecycle: Lifecycle }): React
         const nextFill = colors[getStepColors(index + 1, currentIndex).fill];
         return (
           <Fragment key={step}>
-            <View style={[styles.step, { backgroundColor: colors[fill] }]}>
+            <View
+              style={[
+                styles.step,
+                { backgroundColor: colors[fill], flexShrink: index === currentIndex ? 0 : 1 },
+              ]}
+            >
               {showsAllLabels || index === currentIndex ? (
                 <AppText variant="micro" color={text} numberOfLines={1} isCompact>
                   {getStepLabel(step, lifecycle)}
@@ -90,7 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     overflow: 'hidden',
   },
-  step: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  step: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   /** Overlaps its neighbours, so that no hairline shows at a fractional width. */
   chevron: { flexShrink: 0, marginHorizontal: -0.5, zIndex: 1 },
 });

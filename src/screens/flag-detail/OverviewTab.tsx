@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '../../components/common/AppText';
+import { CollapsibleText } from '../../components/common/CollapsibleText';
 import { PlateLink } from '../../components/common/PlateLink';
 import { SectionCard } from '../../components/common/SectionCard';
 import { FLAG_FIELD_LABELS } from '../../constants/flagEditorText';
@@ -22,14 +22,14 @@ export function OverviewTab({ scoredFlag }: { scoredFlag: ScoredFlag }): ReactNo
       <DependencyWarnings flag={flag} />
       {flag.killSwitchNote !== null && (
         <SectionCard title={FLAG_FIELD_LABELS.killSwitchNote}>
-          <AppText selectable>{flag.killSwitchNote}</AppText>
+          <CollapsibleText text={flag.killSwitchNote} />
           <PlateLink topic="killSwitchNote" />
         </SectionCard>
       )}
       <FlagFieldsCard scoredFlag={scoredFlag} />
       {flag.description !== '' && (
         <SectionCard title={FLAG_FIELD_LABELS.description}>
-          <AppText selectable>{flag.description}</AppText>
+          <CollapsibleText text={flag.description} />
         </SectionCard>
       )}
     </>

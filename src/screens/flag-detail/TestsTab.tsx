@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
+import { CollapsibleText } from '../../components/common/CollapsibleText';
 import { PlateLink } from '../../components/common/PlateLink';
 import { RowDivider } from '../../components/common/RowDivider';
 import { SectionCard } from '../../components/common/SectionCard';
@@ -30,9 +31,10 @@ function BranchTestCard({ flag, path }: { flag: Flag; path: BranchPath }): React
         <TonePill label={BRANCH_TEST_STATUS_LABELS[status]} {...BRANCH_TEST_APPEARANCE[status]} />
       }
     >
-      <AppText color={branchTest?.note ? 'text' : 'textSecondary'} selectable>
-        {branchTest?.note ?? FLAG_DETAIL_TEXT.noTestNote}
-      </AppText>
+      <CollapsibleText
+        color={branchTest?.note ? 'text' : 'textSecondary'}
+        text={branchTest?.note ?? FLAG_DETAIL_TEXT.noTestNote}
+      />
       <RowDivider />
       <View style={layoutStyles.spacedRow}>
         <AppText variant="caption" color="textSecondary">

@@ -73,7 +73,13 @@ export function FlagListToolbar({
             onPress={() => showDialog('sort')}
           />
         </ScrollView>
-        <AppText aria-live="polite" variant="caption" color="textSecondary" isCompact>
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color="textSecondary"
+          style={styles.count}
+          isCompact
+        >
           {FLAG_LIST_TEXT.formatMatchCount(matchCount, totalCount)}
         </AppText>
       </View>
@@ -111,5 +117,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 5,
     backgroundColor: colors.error,
   },
+  count: { flexShrink: 0 },
   chips: { alignItems: 'center', gap: SPACING.sm, paddingVertical: 6 },
 }));

@@ -18,10 +18,11 @@ const UNREACHABLE_DRAG_THRESHOLD = 10_000;
 interface SwipeToDeleteProps {
   isEnabled: boolean;
   onDelete: () => void;
-  children: ReactNode;
+  /** A tap on a revealed row closes it, and must do nothing else. */
+  renderRow: (isRevealed: boolean) => ReactNode;
 }
 
-export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeleteProps): ReactNode {
+export function SwipeToDelete({ isEnabled, onDelete, renderRow }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -52,15 +53,13 @@ export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeletePr
         </View>
       )}
     >
-      <View style={isRevealed && styles.revealedRow}>{children}</View>
+      {renderRow(isRevealed)}
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: { marginBottom: 10, overflow: 'visible' },
-  /** A tap on a revealed row closes it and must not also open the flag. */
-  revealedRow: { pointerEvents: 'box-only' },
   actionArea: { width: 88, paddingLeft: SPACING.sm },
   action: {
     flex: 1,

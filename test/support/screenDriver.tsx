@@ -1,5 +1,6 @@
 /** Drives the whole app as a user does: by role and accessible name. */
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { App } from '../../src/App';
 import type { Register } from '../../src/domain/records';
@@ -32,8 +33,14 @@ export async function renderApp(records: Partial<Register> = {}) {
   return { repository, platform, device };
 }
 
+/** An open dialog covers the screen, so only its controls can be reached. */
+function getReachableElements() {
+  const dialog = screen.UNSAFE_queryByType(Modal);
+  return dialog ? within(dialog) : screen;
+}
+
 export async function press(name: AccessibleName, role = 'button') {
-  const element = await screen.findByRole(role, { name });
+  const element = await waitFor(() => getReachableElements().getByRole(role, { name }));
   await runAndSettle(() => fireEvent.press(element));
 }
 

@@ -8,3 +8,13 @@ jest.mock(
 
 setUpTests();
 fc.configureGlobal({ seed: 20270110, numRuns: 60 });
+
+/** FlatList renders its next batch on a 50 ms timer, which can fire between two `act` scopes. */
+function isListBatchWarning([format, componentName]: unknown[]) {
+  return String(format).includes('not wrapped in act') && componentName === 'VirtualizedList';
+}
+
+const logError = console.error;
+console.error = (...args) => {
+  if (!isListBatchWarning(args)) logError(...args);
+};

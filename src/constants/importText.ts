@@ -1,0 +1,137 @@
+import type { FlagField } from '../services/csv-import/csvColumns';
+import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '../services/csv-import/importTypes';
+import type { DateOrder, RowStatus } from '../services/csv-import/importTypes';
+import { formatByteCount, formatCount, formatNumber } from '../utils/format';
+import { COMMON_TEXT } from './commonText';
+import { FLAG_FIELD_LABELS } from './flagEditorText';
+
+export const IMPORT_FIELD_LABELS: Record<FlagField, string> = {
+  ...FLAG_FIELD_LABELS,
+  rolloutPercent: 'Rollout',
+  isKillSwitch: COMMON_TEXT.killSwitch,
+};
+
+/** The examples together form the template's row, so they must make a valid flag. */
+export const COLUMN_GUIDE: Record<FlagField, { hint: string; example: string }> = {
+  key: { hint: 'Lower case, such as checkout.v2', example: 'example.checkout' },
+  name: { hint: 'Text', example: 'Example: replace this row' },
+  ownerName: { hint: 'A person or group', example: 'Payments' },
+  rolloutPercent: { hint: '0 to 100', example: '30' },
+  currentValue: { hint: 'off, partial or on', example: 'partial' },
+  createdAt: { hint: '2026-03-14', example: '2026-03-14' },
+  expiresAt: { hint: '2026-06-12', example: '2026-06-12' },
+  isKillSwitch: { hint: 'yes or no', example: 'no' },
+  tags: { hint: 'web|checkout', example: 'web|checkout' },
+  description: { hint: 'Text', example: 'Shows the one-page checkout.' },
+  team: { hint: 'Text', example: 'Commerce' },
+  environment: { hint: 'dev, staging or prod', example: 'prod' },
+  permanentState: { hint: 'undecided, keep_on, keep_off or remove_flag', example: 'undecided' },
+  killSwitchNote: { hint: 'When to use it', example: '' },
+};
+
+export const IMPORT_TEXT = {
+  title: 'Import',
+  introTitle: 'Bring in your spreadsheet',
+  introMessage: `Save it as CSV UTF-8, with up to ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows and ${formatByteCount(MAX_IMPORT_BYTE_COUNT)}. You’ll see every row before anything is saved.`,
+  chooseFile: 'Choose CSV file',
+  chooseAnotherFile: 'Choose another file',
+  changeFile: 'Change file',
+  change: 'Change',
+  restoreFromPacket: 'Restore from JSON packet',
+  columnsTitle: 'Columns',
+  columnsMessage: 'Name them in a header row, in any order. Only key is required.',
+  shareTemplate: 'Share template',
+  templateTitle: 'FlagDocket CSV template',
+  templateFailed: 'Couldn’t share the template.',
+  recentTitle: 'Recent imports',
+  reading: 'Reading your file…',
+  readFailed: 'Couldn’t read that file.',
+  importFailed: 'Couldn’t import. Nothing was changed.',
+  formatImporting: (rowCount: number): string => `Importing ${formatCount(rowCount, 'row')}…`,
+  formatFileDetails: (byteCount: number, rowCount?: number): string =>
+    rowCount === undefined
+      ? formatByteCount(byteCount)
+      : `${formatCount(rowCount, 'row')} · ${formatByteCount(byteCount)}`,
+  formatImportedCount: (rowCount: number): string => `${formatNumber(rowCount)} imported`,
+  formatFailedCount: (rowCount: number): string => `${formatNumber(rowCount)} failed`,
+} as const;
+
+export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
+  'day-first': 'Day first',
+  'month-first': 'Month first',
+};
+
+export const IMPORT_QUESTION_TEXT = {
+  keyColumnTitle: 'Which column holds the key?',
+  confirmKeyColumn: 'Confirm header and key',
+  headerRequired:
+    'Is that a flag and not the column names? Add a header row above your flags and choose the file again.',
+  dateOrderTitle: 'Day first or month first?',
+  confirmDateOrder: 'Use this order',
+  formatHeaderTitle: (rowNumber: number): string => `Header: row ${rowNumber}`,
+  formatColumnExample: (letters: string, example: string): string =>
+    example === '' ? `Column ${letters}` : `Column ${letters}, such as ${example}`,
+} as const;
+
+export const ROW_FILTER_LABELS: Record<RowStatus | 'all', string> = {
+  all: 'All',
+  new: 'New',
+  update: 'Update',
+  error: 'Error',
+};
+
+export const EMPTY_FILTER_MESSAGES: Record<RowStatus, string> = {
+  new: 'No row adds a new flag.',
+  update: 'No row updates a flag you already have.',
+  error: 'No row has an error.',
+};
+
+export const IMPORT_PREVIEW_TEXT = {
+  filterLabel: 'Rows to show',
+  rowHeading: 'Row',
+  keyHeading: 'Key',
+  resultHeading: 'Result',
+  noKey: 'No key',
+  importValidRows: 'Import valid rows',
+  undo: 'Undo',
+  undoLowerCase: 'Undo lower case',
+  lowerCaseApplied:
+    'Keys are now lower case. Flags without a name keep the original spelling as their name.',
+  addNote: 'Add note',
+  editNote: 'Edit note',
+  useNote: 'Use note',
+  noteTitle: 'One note for all',
+  noteMessage: 'Every kill switch in this file that has no note gets this one.',
+  changeKeyColumn: 'Change key column',
+  changeDateOrder: 'Change date order',
+  blankCellsNote: 'Blank cells never erase what’s already stored.',
+  formatCapitalKeys: (count: number): string =>
+    `${formatCount(count, 'key contains', 'keys contain')} capital letters.`,
+  formatMissingNotes: (count: number): string =>
+    `${formatCount(count, 'kill switch has', 'kill switches have')} no note.`,
+  formatNoteApplied: (note: string): string => `Kill switches without a note get “${note}”`,
+  formatKeyColumn: (columnName: string): string => `Keys come from ${columnName}.`,
+  formatIgnoredColumns: (count: number, names: string): string =>
+    `Ignored ${count === 1 ? 'column' : 'columns'}: ${names}.`,
+  formatTitleRows: (count: number, headerRowNumber: number): string =>
+    `The header is row ${headerRowNumber}. ${formatCount(count, 'row above it is', 'rows above it are')} skipped.`,
+  formatOutcome: (validCount: number, errorCount: number): string => {
+    if (validCount === 0) return 'No row can be imported until its errors are fixed';
+    const outcome = `${formatCount(validCount, 'row')} will be imported`;
+    return errorCount === 0 ? outcome : `${outcome} and ${formatNumber(errorCount)} skipped`;
+  },
+} as const;
+
+export const IMPORT_SUMMARY_TEXT = {
+  newLabel: 'New',
+  updatedLabel: 'Updated',
+  failedLabel: 'Failed',
+  failedTitle: 'Failed rows',
+  failedMessage: 'Fix these in your spreadsheet and import it again. No flag will be added twice.',
+  viewFlags: 'View flags',
+  importAnother: 'Import another file',
+  formatTitle: (importedCount: number, failedCount: number): string =>
+    `${IMPORT_TEXT.formatImportedCount(importedCount)}, ${IMPORT_TEXT.formatFailedCount(failedCount)}`,
+  formatUnchanged: (count: number): string =>
+    `${formatCount(count, 'updated row was', 'updated rows were')} already up to date.`,
+} as const;

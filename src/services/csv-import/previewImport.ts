@@ -1,0 +1,75 @@
+import type { CalendarDate } from '../../domain/calendarDate';
+import type { Flag } from '../../domain/records';
+import { selectFlagsByKey } from '../../store/registerSelectors';
+import type { RegisterState } from '../../store/registerStore';
+import { memoizeByIdentity } from '../../utils/memoize';
+import { isFractionColumn, surveyDates } from './detectValueFormats';
+import { NO_CORRECTIONS } from './importTypes';
+import type { CsvTable, ImportCorrections, PreviewResult } from './importTypes';
+import { mapColumns } from './mapColumns';
+import { markRows } from './markRows';
+import { parseCsvTable } from './parseCsvTable';
+
+const DATE_FIELDS = ['createdAt', 'expiresAt'] as const;
+
+function buildPreview(
+  table: CsvTable,
+  corrections: ImportCorrections,
+  flagsByKey: ReadonlyMap<string, Flag>,
+  today: CalendarDate,
+  defaultExpiryDays: number,
+): PreviewResult {
+  const mapping = mapColumns(table, corrections.keyColumnIndex);
+  if (mapping.status === 'refused') return mapping;
+  const { columnIndexes, ignoredColumnIndexes } = mapping;
+  if (!columnIndexes.has('key')) return { status: 'needs_key_column', header: table.header };
+
+  const dateIndexes = DATE_FIELDS.flatMap((field) => columnIndexes.get(field) ?? []);
+  const dateSurvey = surveyDates(table.rows, dateIndexes);
+  const dateOrder = corrections.dateOrder ?? dateSurvey.detectedOrder;
+  const example = dateSurvey.firstAmbiguousDate;
+  if (example && !dateOrder) return { status: 'needs_date_order', example };
+
+  const rolloutIndex = columnIndexes.get('rolloutPercent');
+  const formats = {
+    dateCellsByText: dateSurvey.dateCellsByText,
+    dateOrder,
+    hasFractionRollouts: rolloutIndex !== undefined && isFractionColumn(table.rows, rolloutIndex),
+  };
+  const context = { columnIndexes, formats, corrections, flagsByKey, today, defaultExpiryDays };
+  const rows = markRows(table, context);
+  const rowCounts = { new: 0, update: 0, error: 0 };
+  rows.forEach(({ status }) => (rowCounts[status] += 1));
+  const dateReading = example && dateOrder ? { order: dateOrder, example } : null;
+  return {
+    status: 'ready',
+    table,
+    corrections,
+    rows,
+    rowCounts,
+    ignoredColumnIndexes,
+    dateReading,
+  };
+}
+
+const getPreview = memoizeByIdentity(buildPreview);
+
+/** The result keeps its identity until `corrections`, the flags, the day or the expiry period changes. */
+export function previewCsvTable(
+  table: CsvTable,
+  state: RegisterState,
+  corrections: ImportCorrections,
+): PreviewResult {
+  const { today, settings } = state;
+  return getPreview(table, corrections, selectFlagsByKey(state), today, settings.defaultExpiryDays);
+}
+
+/** Marks each row of the decoded `text` as new, update or error. Writes nothing. */
+export function previewCsvText(
+  text: string,
+  state: RegisterState,
+  corrections: ImportCorrections = NO_CORRECTIONS,
+): PreviewResult {
+  const table = parseCsvTable(text);
+  return table.status === 'parsed' ? previewCsvTable(table, state, corrections) : table;
+}

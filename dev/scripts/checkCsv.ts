@@ -26,7 +26,7 @@ import type {
   NewRow,
   UpdateRow,
 } from '../../src/services/csv-import/importTypes';
-import { previewCsvTable } from '../../src/services/csv-import/previewImport';
+import { previewCsvContent } from '../../src/services/csv-import/previewImport';
 import type { RegisterState } from '../../src/store/registerStore';
 
 const USAGE =
@@ -73,7 +73,7 @@ function previewRows(
   state: RegisterState,
   corrections: ImportCorrections,
 ): ImportRow[] {
-  const result = previewCsvTable(table, state, corrections);
+  const result = previewCsvContent(table, state, corrections);
   if (result.status === 'ready') return result.rows;
   throw new Error(result.status === 'refused' ? describeRefusal(result) : describeQuestion(result));
 }

@@ -22,6 +22,8 @@ import { describeValidationError } from './validationMessages';
 
 const MAX_QUOTED_LENGTH = 70;
 const MAX_LISTED_HEADINGS = 12;
+const SAVE_AS_CSV_ADVICE =
+  'In Excel, choose Save As, then CSV UTF-8. In Google Sheets or Numbers, download or export it as CSV.';
 
 /** Shortens `text` from a file to one line of readable length. */
 export function shortenCellText(text: string): string {
@@ -35,6 +37,7 @@ export function quoteCellText(text: string): string {
 export const REFUSAL_TITLES: Record<FileRefusal['code'], string> = {
   too_large: 'This file is too large',
   not_utf8: 'This isn’t a UTF-8 CSV file',
+  nul_character: 'This isn’t a UTF-8 CSV file',
   json_content: 'This is a JSON file',
   empty_file: 'This file is empty',
   no_data_rows: 'This file has no flags',
@@ -50,7 +53,9 @@ export function describeRefusal(refusal: FileRefusal): string {
     case 'too_many_rows':
       return `The file has ${formatNumber(refusal.rowCount)} rows and the limit is ${formatNumber(MAX_IMPORT_ROW_COUNT)}. Split it into smaller files, each with the header row.`;
     case 'not_utf8':
-      return 'The file is a workbook, or text in another encoding. In Excel, choose Save As, then CSV UTF-8. In Google Sheets or Numbers, download or export it as CSV.';
+      return `The file is a workbook, or text in another encoding. ${SAVE_AS_CSV_ADVICE}`;
+    case 'nul_character':
+      return `The file has NUL characters, so it’s probably UTF-16 text or damaged. ${SAVE_AS_CSV_ADVICE}`;
     case 'json_content':
       return `The file holds JSON, not CSV. To bring back a FlagDocket packet, use “${IMPORT_TEXT.restoreFromPacket}”.`;
     case 'empty_file':

@@ -6,17 +6,19 @@ import type {
   AmbiguousDate,
   CsvRow,
   DateOrder,
+  ImportPreview,
   ImportRow,
   NewRow,
   UpdateRow,
 } from '../services/csv-import/importTypes';
-import { formatCalendarDate } from '../utils/format';
+import { formatCalendarDate, formatList } from '../utils/format';
 import { COMMON_TEXT } from './commonText';
 import { describeRowProblems, quoteCellText, shortenCellText } from './importMessages';
-import { DATE_ORDER_LABELS, IMPORT_FIELD_LABELS } from './importText';
+import { DATE_ORDER_LABELS, IMPORT_FIELD_LABELS, IMPORT_PREVIEW_TEXT } from './importText';
 import { CURRENT_VALUE_LABELS, ENVIRONMENT_LABELS, PERMANENT_STATE_LABELS } from './labels';
 
 const NO_VALUE = 'none';
+const MAX_LISTED_COLUMN_COUNT = 30;
 
 function formatFieldValue(input: FlagInput, field: FlagField): string {
   switch (field) {
@@ -73,4 +75,27 @@ export function describeDateExample({ text, readings }: AmbiguousDate, order: Da
 
 export function describeDateReading(example: AmbiguousDate, order: DateOrder): string {
   return `Dates are read ${DATE_ORDER_LABELS[order].toLowerCase()}: ${describeDateExample(example, order)}.`;
+}
+
+/** States what was skipped or worked out while reading the file. Empty if nothing was. */
+export function describeReadingNotes(preview: ImportPreview): string {
+  const { table, corrections, rowCounts, ignoredColumnIndexes, dateReading } = preview;
+  const { header, titleRowCount } = table;
+  const notes: string[] = [];
+  if (titleRowCount > 0)
+    notes.push(IMPORT_PREVIEW_TEXT.formatTitleRows(titleRowCount, header.rowNumber));
+  if (ignoredColumnIndexes.length > 0) {
+    const names = ignoredColumnIndexes.map((index) => describeColumn(header, index));
+    notes.push(
+      IMPORT_PREVIEW_TEXT.formatIgnoredColumns(
+        names.length,
+        formatList(names, MAX_LISTED_COLUMN_COUNT),
+      ),
+    );
+  }
+  if (dateReading && corrections.dateOrder === null) {
+    notes.push(describeDateReading(dateReading.example, dateReading.order));
+  }
+  if (rowCounts.update > 0) notes.push(IMPORT_PREVIEW_TEXT.blankCellsNote);
+  return notes.join(' ');
 }

@@ -1,6 +1,6 @@
 import type { FlagField } from '../services/csv-import/csvColumns';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '../services/csv-import/importTypes';
-import type { DateOrder, RowStatus } from '../services/csv-import/importTypes';
+import type { DateOrder, RowFilter, RowStatus } from '../services/csv-import/importTypes';
 import { formatByteCount, formatCount, formatNumber } from '../utils/format';
 import { COMMON_TEXT } from './commonText';
 import { FLAG_FIELD_LABELS } from './flagEditorText';
@@ -47,7 +47,7 @@ export const IMPORT_TEXT = {
   reading: 'Reading your file…',
   readFailed: 'Couldn’t read that file.',
   importFailed: 'Couldn’t import. Nothing was changed.',
-  formatImporting: (rowCount: number): string => `Importing ${formatCount(rowCount, 'row')}…`,
+  importing: 'Importing your flags…',
   formatFileDetails: (byteCount: number, rowCount?: number): string =>
     rowCount === undefined
       ? formatByteCount(byteCount)
@@ -62,23 +62,31 @@ export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
 };
 
 export const IMPORT_QUESTION_TEXT = {
-  keyColumnTitle: 'Which column holds the key?',
-  confirmKeyColumn: 'Confirm header and key',
-  headerRequired:
-    'Is that a flag and not the column names? Add a header row above your flags and choose the file again.',
-  dateOrderTitle: 'Day first or month first?',
-  confirmDateOrder: 'Use this order',
-  formatHeaderTitle: (rowNumber: number): string => `Header: row ${rowNumber}`,
+  needs_key_column: {
+    title: 'Which column holds the key?',
+    confirm: 'Confirm header and key',
+    hint: 'If these aren’t column names, add a header row above your flags and choose the file again.',
+  },
+  needs_date_order: {
+    title: 'Day first or month first?',
+    confirm: 'Use this order',
+    hint: 'Your answer applies to the whole file. Dates written like 2026-03-14 never need it.',
+  },
+  noHeading: 'No heading',
   formatColumnExample: (letters: string, example: string): string =>
     example === '' ? `Column ${letters}` : `Column ${letters}, such as ${example}`,
 } as const;
 
-export const ROW_FILTER_LABELS: Record<RowStatus | 'all', string> = {
+export const ROW_FILTER_LABELS: Record<RowFilter, string> = {
   all: 'All',
   new: 'New',
   update: 'Update',
   error: 'Error',
 };
+
+export function formatFilterLabel(filter: RowFilter, rowCount: number): string {
+  return `${ROW_FILTER_LABELS[filter]} ${formatNumber(rowCount)}`;
+}
 
 export const EMPTY_FILTER_MESSAGES: Record<RowStatus, string> = {
   new: 'No row adds a new flag.',
@@ -109,7 +117,7 @@ export const IMPORT_PREVIEW_TEXT = {
     `${formatCount(count, 'key contains', 'keys contain')} capital letters.`,
   formatMissingNotes: (count: number): string =>
     `${formatCount(count, 'kill switch has', 'kill switches have')} no note.`,
-  formatNoteApplied: (note: string): string => `Kill switches without a note get “${note}”`,
+  formatNoteApplied: (note: string): string => `Kill switches without a note get ${note}`,
   formatKeyColumn: (columnName: string): string => `Keys come from ${columnName}.`,
   formatIgnoredColumns: (count: number, names: string): string =>
     `Ignored ${count === 1 ? 'column' : 'columns'}: ${names}.`,
@@ -123,13 +131,11 @@ export const IMPORT_PREVIEW_TEXT = {
 } as const;
 
 export const IMPORT_SUMMARY_TEXT = {
-  newLabel: 'New',
-  updatedLabel: 'Updated',
-  failedLabel: 'Failed',
+  countLabels: { new: 'New', update: 'Updated', error: 'Failed' },
   failedTitle: 'Failed rows',
   failedMessage: 'Fix these in your spreadsheet and import it again. No flag will be added twice.',
   viewFlags: 'View flags',
-  importAnother: 'Import another file',
+  importAnother: 'Import more',
   formatTitle: (importedCount: number, failedCount: number): string =>
     `${IMPORT_TEXT.formatImportedCount(importedCount)}, ${IMPORT_TEXT.formatFailedCount(failedCount)}`,
   formatUnchanged: (count: number): string =>

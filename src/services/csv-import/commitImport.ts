@@ -4,7 +4,7 @@ import type { Flag, Timestamp } from '../../domain/records';
 import { commitChange } from '../commitChange';
 import type { ServiceContext } from '../serviceContext';
 import type { ImportPreview, ImportRow, ImportSummary, NewRow, UpdateRow } from './importTypes';
-import { previewCsvTable } from './previewImport';
+import { previewCsvContent } from './previewImport';
 
 /** The flag that `row` leaves in the register. `createId` is called only for a new flag. */
 export function buildImportedFlag(
@@ -58,7 +58,7 @@ export async function commitImport(
   const { createId } = context.platform;
   let summary: ImportSummary | undefined;
   await commitChange(context, (state, now) => {
-    const preview = previewCsvTable(table, state, corrections);
+    const preview = previewCsvContent(table, state, corrections);
     if (preview.status !== 'ready') throw new Error(`Preview has status ${preview.status}`);
     summary = summarizeImport(preview, { id: createId(), fileName, createdAt: now });
     const flags = preview.rows

@@ -25,7 +25,7 @@ export interface CsvTable {
 /** The reason why no row of a file can be imported. */
 export type FileRefusal = { status: 'refused' } & (
   | { code: 'too_large'; byteCount: number }
-  | { code: 'not_utf8' | 'json_content' | 'empty_file' }
+  | { code: 'not_utf8' | 'nul_character' | 'json_content' | 'empty_file' }
   | { code: 'no_data_rows' | 'unclosed_quote'; rowNumber: number }
   | { code: 'too_many_rows'; rowCount: number }
   | { code: 'duplicate_column'; field: FlagField; rowNumber: number; columnIndexes: number[] }
@@ -108,6 +108,9 @@ export interface ErrorRow {
 export type ImportRow = NewRow | UpdateRow | ErrorRow;
 export type RowStatus = ImportRow['status'];
 
+export const ROW_FILTERS = ['all', 'new', 'update', 'error'] as const;
+export type RowFilter = (typeof ROW_FILTERS)[number];
+
 export interface ImportPreview {
   status: 'ready';
   table: CsvTable;
@@ -120,7 +123,7 @@ export interface ImportPreview {
 }
 
 export type ImportQuestion =
-  | { status: 'needs_key_column'; header: CsvRow }
+  | { status: 'needs_key_column'; header: CsvRow; firstRowCells: string[] }
   | { status: 'needs_date_order'; example: AmbiguousDate };
 
 export type PreviewResult = ImportPreview | ImportQuestion | FileRefusal;

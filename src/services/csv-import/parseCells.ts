@@ -6,6 +6,7 @@ import type { FlagInput } from '../../domain/records';
 import { normalizeWords } from './csvColumns';
 import type { FlagField } from './csvColumns';
 import type { CellErrorCode, CellResult, DateOrder, RowProblem } from './importTypes';
+import { normalizeTypography } from './normalizeTypography';
 import { parseDateCell, resolveDateCell } from './parseDateCell';
 import type { DateCell } from './parseDateCell';
 
@@ -59,7 +60,7 @@ function parseKey(text: string): CellResult<string> {
 }
 
 function parseRollout(text: string, { hasFractionRollouts }: ValueFormats): CellResult<number> {
-  const match = ROLLOUT_PATTERN.exec(text);
+  const match = ROLLOUT_PATTERN.exec(normalizeTypography(text));
   const value = Number(match?.[1]);
   if (!match || value > 100) return { errorCode: 'invalid_rollout' };
   const isAmbiguous = hasFractionRollouts && value === 1 && match[2] === '';

@@ -76,7 +76,7 @@ function removeTrailingEmptyRows(text: string): string {
 
 export function parseCsvTable(fileText: string): CsvTable | FileRefusal {
   // UTF-16 without a byte-order mark decodes as UTF-8, with a NUL beside each letter.
-  if (fileText.includes('\0')) return { status: 'refused', code: 'not_utf8' };
+  if (fileText.includes('\0')) return { status: 'refused', code: 'nul_character' };
   if (JSON_START_PATTERN.test(fileText)) return { status: 'refused', code: 'json_content' };
 
   const fullText = removeTrailingEmptyRows(fileText.replace(/\r\n?/g, '\n'));

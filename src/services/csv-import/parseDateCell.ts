@@ -1,6 +1,7 @@
 import { createCalendarDate, isCalendarDate } from '../../domain/calendarDate';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { CellResult, DateOrder } from './importTypes';
+import { normalizeTypography } from './normalizeTypography';
 
 const MONTH_NAMES = [
   'january',
@@ -17,7 +18,6 @@ const MONTH_NAMES = [
   'december',
 ];
 
-const UNICODE_DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const TIME_PATTERN =
   /(?:t|,? (?:at )?)\d\d?:\d\d[\d:.,]*(?: ?[a-z]{1,4}){0,2}(?: ?[+-][\d:]{1,5})?$/;
@@ -59,10 +59,9 @@ function parseNamedMonthDate(yearText?: string, monthName = '', dayText?: string
 /** Reads the day as written: a time and a time zone are dropped, never converted. */
 export function parseDateCell(cellText: string): DateCell {
   if (isCalendarDate(cellText)) return { value: cellText };
-  const text = cellText
+  const text = normalizeTypography(cellText)
     .toLowerCase()
     .replace(/\s+/g, ' ')
-    .replace(UNICODE_DASH_PATTERN, '-')
     .replace(WEEKDAY_PATTERN, '')
     .replace(TIME_PATTERN, '');
 

@@ -5,7 +5,7 @@ import type { RegisterState } from '../../store/registerStore';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { isFractionColumn, surveyDates } from './detectValueFormats';
 import { NO_CORRECTIONS } from './importTypes';
-import type { CsvTable, ImportCorrections, PreviewResult } from './importTypes';
+import type { CsvTable, FileRefusal, ImportCorrections, PreviewResult } from './importTypes';
 import { mapColumns } from './mapColumns';
 import { markRows } from './markRows';
 import { parseCsvTable } from './parseCsvTable';
@@ -22,7 +22,10 @@ function buildPreview(
   const mapping = mapColumns(table, corrections.keyColumnIndex);
   if (mapping.status === 'refused') return mapping;
   const { columnIndexes, ignoredColumnIndexes } = mapping;
-  if (!columnIndexes.has('key')) return { status: 'needs_key_column', header: table.header };
+  if (!columnIndexes.has('key')) {
+    const firstRowCells = table.rows[0]?.cells ?? [];
+    return { status: 'needs_key_column', header: table.header, firstRowCells };
+  }
 
   const dateIndexes = DATE_FIELDS.flatMap((field) => columnIndexes.get(field) ?? []);
   const dateSurvey = surveyDates(table.rows, dateIndexes);
@@ -55,13 +58,20 @@ function buildPreview(
 const getPreview = memoizeByIdentity(buildPreview);
 
 /** The result keeps its identity until `corrections`, the flags, the day or the expiry period changes. */
-export function previewCsvTable(
-  table: CsvTable,
+export function previewCsvContent(
+  content: CsvTable | FileRefusal,
   state: RegisterState,
   corrections: ImportCorrections,
 ): PreviewResult {
+  if (content.status === 'refused') return content;
   const { today, settings } = state;
-  return getPreview(table, corrections, selectFlagsByKey(state), today, settings.defaultExpiryDays);
+  return getPreview(
+    content,
+    corrections,
+    selectFlagsByKey(state),
+    today,
+    settings.defaultExpiryDays,
+  );
 }
 
 /** Marks each row of the decoded `text` as new, update or error. Writes nothing. */
@@ -70,6 +80,5 @@ export function previewCsvText(
   state: RegisterState,
   corrections: ImportCorrections = NO_CORRECTIONS,
 ): PreviewResult {
-  const table = parseCsvTable(text);
-  return table.status === 'parsed' ? previewCsvTable(table, state, corrections) : table;
+  return previewCsvContent(parseCsvTable(text), state, corrections);
 }

@@ -8,7 +8,8 @@ export const devicePdfPrinter: PdfPrinter = {
     const { width, height, margin } = PAGE_LAYOUT;
     // Only iOS reads `margins`; Android takes them from the document's `@page` rule.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    // Without `textZoom`, Android's web view scales the document's text by the system font size.
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
     return uri;
   },
 };

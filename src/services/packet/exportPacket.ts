@@ -9,7 +9,6 @@ import type { ServiceContext } from '../serviceContext';
 import { selectPacketRecords } from './packetContents';
 import { renderPacketHtml } from './pdf/renderPacketHtml';
 import { serializePacketJson } from './serializePacketJson';
-import { yieldToRenderer } from './yieldToRenderer';
 
 export interface ExportRequest {
   format: PacketFormat;
@@ -31,6 +30,11 @@ const PRINT_TIMEOUT_PER_RECORD_MS = 10;
 
 /** Concurrent print jobs can hang on Android, and each export clears the files of the last. */
 const getExportQueue = memoizeByIdentity((_context: ServiceContext) => createSerialQueue());
+
+/** Lets a progress indicator mount before synchronous work blocks the JavaScript thread. */
+function yieldToRenderer(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
 
 function printWithTimeout(printer: PdfPrinter, html: string, timeoutMs: number): Promise<string> {
   let timer: ReturnType<typeof setTimeout>;

@@ -98,7 +98,7 @@ function renderScoreBreakdown(scoredFlag: ScoredFlag): string {
   const points = calculateStaleScoreParts(scoredFlag);
   const parts = STALE_SCORE_PARTS.filter((part) => points[part] > 0).map(
     (part) =>
-      `<span class="part"><b>+${points[part]}</b> ${describeScorePart(part, scoredFlag)}</span>`,
+      `<span class="part">${describeScorePart(part, scoredFlag)} <b>+${points[part]}</b></span>`,
   );
   return renderRow(PDF_TEXT.score, parts.join(' ') || PDF_TEXT.noScoreParts);
 }

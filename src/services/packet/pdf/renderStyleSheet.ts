@@ -12,10 +12,10 @@ const KEY_FONTS = "Menlo, 'Noto Sans Mono', monospace";
 const BASE_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 10.5px/1.4 ${TEXT_FONTS}; color: ${colors.text}; overflow-wrap: anywhere; }
+body { font: 11px/1.4 ${TEXT_FONTS}; color: ${colors.text}; overflow-wrap: anywhere; }
 b { font-weight: 600; }
 bdi { white-space: pre-wrap; }
-code { font: 10px/1.4 ${KEY_FONTS}; }
+code { font: 10.5px/1.4 ${KEY_FONTS}; }
 li { list-style: none; }
 h3 { font-size: 12px; }
 .muted { color: ${colors.textSecondary}; }
@@ -37,8 +37,8 @@ h3 { font-size: 12px; }
 const COVER_STYLES = `
 .cover { font-size: 12px; }
 .cover h3 { margin-bottom: 6px; font-size: 14px; color: ${colors.primary}; }
-.banner { padding: 36px; border-radius: 20px; color: ${colors.onHeader}; background: ${colors.header} radial-gradient(circle at 40px -20px, ${colors.headerAccent} 430px, ${colors.header} 431px); }
-.brand { display: flex; align-items: center; gap: 8px; margin-bottom: 150px; font-size: 20px; font-weight: 700; }
+.banner { padding: 36px; border-radius: 20px; color: ${colors.onHeader}; background: ${colors.header} radial-gradient(circle at 40px -50px, ${colors.headerAccent} 430px, ${colors.header} 431px); }
+.brand { display: flex; align-items: center; gap: 8px; margin-bottom: 200px; font-size: 20px; font-weight: 700; }
 .brand svg { width: 30px; height: 30px; fill: none; stroke: currentColor; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round; }
 .subject { font-size: 13px; font-weight: 600; letter-spacing: 0.12em; text-transform: uppercase; }
 h1 { font-size: 46px; line-height: 1.2; }
@@ -59,13 +59,13 @@ const SUMMARY_STYLES = `
 .summary small { font-size: 9.5px; font-weight: 400; color: ${colors.textSecondary}; }
 .states { color: ${colors.textSecondary}; }
 .states b { display: block; font-size: 20px; line-height: 1.2; font-weight: 700; color: ${colors.text}; }
-.chart { display: flex; align-items: flex-end; height: 76px; text-align: center; }
+.chart { display: flex; align-items: flex-end; height: 94px; text-align: center; }
 .chart div { flex: 1; }
 .chart i { display: block; margin: 0 7px; border-radius: 4px 4px 0 0; background: ${colors.primary}; }
 .chart p { padding-top: 2px; border-top: 1px solid ${colors.outline}; font-size: 9.5px; color: ${colors.textSecondary}; }
-.entry { display: flex; align-items: center; gap: 6px; padding: 2px 0; border-top: 1px solid ${colors.border}; font-size: 9.5px; }
+.entry { display: flex; align-items: center; gap: 6px; padding: 3px 0; border-top: 1px solid ${colors.border}; font-size: 10px; }
 .entry > div { flex: 1; min-width: 0; }
-.entry code { display: block; font-size: 9.5px; }
+.entry code { display: block; font-size: 10px; }
 .one-line, .one-line bdi { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .status { flex: none; font-weight: 600; }
 .more { padding-top: 2px; border-top: 1px solid ${colors.border}; font-size: 9.5px; font-weight: 600; color: ${colors.primary}; }
@@ -85,7 +85,7 @@ dd { font-weight: 600; }
 .label { display: inline-block; width: 92px; margin-left: -92px; }
 .next-step { margin-bottom: 4px; padding-top: 4px; padding-bottom: 4px; border: solid ${colors.border}; border-width: 1px 0; background: ${colors.surface}; }
 .next-step b { color: ${colors.primary}; }
-.part { display: inline-block; margin-right: 8px; }
+.part { display: inline-block; margin-right: 12px; }
 .warning, .warning .label { font-weight: 600; color: ${colors.warning}; }
 .passing { color: ${colors.success}; }
 .failing { color: ${colors.error}; }

@@ -31,8 +31,8 @@ import type { PacketDocument } from './packetDocument';
 /** These limits keep the summary on one page when every list is full of the longest keys. */
 const MAX_FLAG_ROWS = 5;
 const MAX_WARNING_ROWS = 3;
-const MAX_KEY_LENGTH = 36;
-const MAX_BAR_HEIGHT_PX = 44;
+const MAX_KEY_LENGTH = 33;
+const MAX_BAR_HEIGHT_PX = 60;
 
 interface Shortlist {
   title: string;

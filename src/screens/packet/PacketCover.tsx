@@ -63,11 +63,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   curve: {
     position: 'absolute',
-    top: -280,
+    top: -240,
+    bottom: 0,
+    left: 0,
     right: '28%',
-    width: 1200,
-    height: 460,
-    borderRadius: 230,
+    borderBottomRightRadius: 240,
     backgroundColor: colors.headerAccent,
   },
 }));

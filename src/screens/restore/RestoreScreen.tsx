@@ -4,11 +4,9 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FooterNote } from '../../components/common/FooterNote';
-import { MessageBanner } from '../../components/common/MessageBanner';
 import { ProgressState } from '../../components/common/ProgressState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScrollColumn } from '../../components/common/ScrollColumn';
-import { SectionHeading } from '../../components/common/SectionHeading';
 import { RESTORE_TEXT, describePacketDefect } from '../../constants/restoreText';
 import { useRetryableAction } from '../../hooks/useRetryableAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -81,8 +79,12 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
         }
       >
         <PacketFileCard icon="file-alert-outline" {...fileDetails} />
-        <SectionHeading title={RESTORE_TEXT.refusedTitle} isSpaced />
-        <MessageBanner tone="error" message={describePacketDefect(file.defect)} />
+        <EmptyState
+          icon="flag-outline"
+          badgeIcon="exclamation-thick"
+          title={RESTORE_TEXT.refusedTitle}
+          message={describePacketDefect(file.defect)}
+        />
       </RestoreLayout>
     );
   }

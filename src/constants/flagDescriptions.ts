@@ -1,6 +1,6 @@
 /** Sentences about a flag, shared by the screens and the PDF. */
 import type { DependencyWarning } from '../domain/dependencyWarnings';
-import { getSurvivingPath } from '../domain/recommendedAction';
+import { getSurvivingPath, isServingDeletedPath } from '../domain/recommendedAction';
 import type { RecommendedAction } from '../domain/recommendedAction';
 import type { Flag } from '../domain/records';
 import type { ScoredFlag } from '../domain/scoredFlag';
@@ -63,12 +63,15 @@ export interface ActionDescription {
   reason: string;
 }
 
+export function describeSurvivingPathMismatch(flag: Flag): string {
+  return `It is ${flag.currentValue}, but the ${getSurvivingPath(flag)} path is the one to keep, so cleanup changes what users get.`;
+}
+
 function describeCleanup(flag: Flag): string {
+  if (isServingDeletedPath(flag)) return describeSurvivingPathMismatch(flag);
   const survivingPath = getSurvivingPath(flag);
   const deletedPath = survivingPath === 'on' ? 'off' : 'on';
-  const isServingSurvivingPath = flag.currentValue === survivingPath;
-  const firstStep = isServingSurvivingPath ? 'Keep the' : `Turn it ${survivingPath}, keep the`;
-  return `${firstStep} ${survivingPath} path, then delete the ${deletedPath} path and the flag check.`;
+  return `Keep the ${survivingPath} path, then delete the ${deletedPath} path and the flag check.`;
 }
 
 export function describeRecommendedAction(

@@ -34,6 +34,11 @@ export function getRecommendedAction(
   return isOnPathPassing ? 'test_off_path' : 'test_on_path';
 }
 
+/** Returns whether cleanup would keep the path that users are not getting now. */
+export function isServingDeletedPath(flag: Flag): boolean {
+  return flag.currentValue !== getSurvivingPath(flag);
+}
+
 /** The code path that stays after cleanup. For `remove_flag` it is the one that runs now. */
 export function getSurvivingPath({ permanentState, rolloutPercent }: Flag): BranchPath {
   if (permanentState === 'keep_on') return 'on';

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { CLEANUP_CHECKLIST_TEXT } from '../../constants/decisionText';
 import { describeDependents } from '../../constants/dialogText';
+import { describeSurvivingPathMismatch } from '../../constants/flagDescriptions';
 import { getActiveDependentKeys } from '../../domain/dependencyGraph';
+import { isServingDeletedPath } from '../../domain/recommendedAction';
 import type { Flag } from '../../domain/records';
 import { useRegister } from '../../hooks/useStores';
 import { selectDependencyGraph, selectIsPermanentFlag } from '../../store/registerSelectors';
@@ -49,6 +51,9 @@ export function CleanupChecklist({ flag }: { flag: Flag }): ReactNode {
         }
       />
       {isPermanent && <ChecklistItem isWarning text={CLEANUP_CHECKLIST_TEXT.isKeptOnPurpose} />}
+      {isServingDeletedPath(flag) && (
+        <ChecklistItem isWarning text={describeSurvivingPathMismatch(flag)} />
+      )}
       <PlateLink topic="cleanupOrder" />
     </SectionCard>
   );

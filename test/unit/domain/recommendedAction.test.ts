@@ -44,7 +44,7 @@ describe('getRecommendedAction', () => {
 test.each([
   ['keep_on', 100, /^Keep the on path, then delete the off path/],
   ['remove_flag', 0, /^Keep the off path, then delete the on path/],
-  ['keep_on', 0, /^Turn it on, keep the on path/],
+  ['keep_on', 0, /^It is off, but the on path is the one to keep/],
 ] as const)(
   'the cleanup of %s at %d is worded for the path that stays',
   (permanentState, rolloutPercent, expectedReason) => {

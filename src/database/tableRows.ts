@@ -108,18 +108,19 @@ export async function upsertRows<Table extends TableName>(
   rows: RowTypes[Table][] = [],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = Object.keys(COLUMN_TYPES[table]);
-  const values = columns.map((column) => `value ->> '${column}'`);
+  const columns = Object.keys(COLUMN_TYPES[table]) as (keyof RowTypes[Table] & string)[];
+  const values = columns.map((_column, index) => `row ->> '$[${index}]'`);
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
-  const conflictClause = columns.includes('id')
-    ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`
-    : '';
+  const conflictClause =
+    'id' in COLUMN_TYPES[table] ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}` : '';
+  // Materialising each row as JSONB parses it once, in place of once per column.
   // `WHERE true` stops the parser from reading `ON CONFLICT` as a join condition.
   await connection.runAsync(
-    `INSERT INTO ${table} (${columns.join(', ')})
-     SELECT ${values.join(', ')} FROM json_each(?) WHERE true ${conflictClause}`,
-    [JSON.stringify(rows)],
+    `WITH input AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(?))
+     INSERT INTO ${table} (${columns.join(', ')})
+     SELECT ${values.join(', ')} FROM input WHERE true ${conflictClause}`,
+    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   );
 }

@@ -7,6 +7,20 @@ import type { ValidationError } from './validationError';
 
 export type DependencyInput = Omit<Dependency, 'id'>;
 
+/** A flag on a path of `requires` dependencies, with the rest of that path. */
+interface PathStep {
+  flagId: string;
+  nextStep: PathStep | null;
+}
+
+function listCycleKeys(graph: DependencyGraph, firstStep: PathStep): string[] {
+  const keys: string[] = [];
+  for (let step: PathStep | null = firstStep; step; step = step.nextStep) {
+    keys.push(getGraphFlag(graph, step.flagId).key);
+  }
+  return keys.concat(keys.slice(0, 1));
+}
+
 /**
  * Returns the keys of the shortest cycle that "`fromFlagId` requires `toFlagId`" would close,
  * starting and ending at `toFlagId`, or `null` if it closes none.
@@ -16,26 +30,19 @@ export function findDependencyCycle(
   fromFlagId: string,
   toFlagId: string,
 ): string[] | null {
-  // Breadth-first search backwards from `fromFlagId`. Iterating a Map also visits added entries.
-  const nextFlagIds = new Map<string, string | null>([[fromFlagId, null]]);
-  for (const flagId of nextFlagIds.keys()) {
-    if (flagId === toFlagId) break;
-    graph.dependenciesByToFlagId.get(flagId)?.forEach((dependency) => {
-      if (dependency.kind === 'requires' && !nextFlagIds.has(dependency.fromFlagId)) {
-        nextFlagIds.set(dependency.fromFlagId, flagId);
-      }
-    });
+  // Breadth-first search backwards from `fromFlagId`. The loop also visits the steps that it adds.
+  const steps: PathStep[] = [{ flagId: fromFlagId, nextStep: null }];
+  const visitedIds = new Set([fromFlagId]);
+  for (const step of steps) {
+    if (step.flagId === toFlagId) return listCycleKeys(graph, step);
+    for (const { kind, fromFlagId: flagId } of graph.dependenciesByToFlagId.get(step.flagId) ??
+      []) {
+      if (kind !== 'requires' || visitedIds.has(flagId)) continue;
+      visitedIds.add(flagId);
+      steps.push({ flagId, nextStep: step });
+    }
   }
-  if (!nextFlagIds.has(toFlagId)) return null;
-
-  const cycleKeys: string[] = [];
-  let flagId: string | null | undefined = toFlagId;
-  while (flagId) {
-    cycleKeys.push(getGraphFlag(graph, flagId).key);
-    flagId = nextFlagIds.get(flagId);
-  }
-  cycleKeys.push(getGraphFlag(graph, toFlagId).key);
-  return cycleKeys;
+  return null;
 }
 
 /** Returns why the two flags cannot have this dependency, or `undefined` if they can. */

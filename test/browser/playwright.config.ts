@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
+    { name: 'timings', testDir: 'timings' },
     { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   /** Lets text inside a row wrap instead of overflowing. */
   shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -55,7 +55,7 @@ export function describeRefusal(refusal: FileRefusal): string {
     case 'not_utf8':
       return `The file is a workbook, or text in another encoding. ${SAVE_AS_CSV_ADVICE}`;
     case 'nul_character':
-      return `The file has NUL characters, so it’s probably UTF-16 text or damaged. ${SAVE_AS_CSV_ADVICE}`;
+      return `The file has NUL characters, so it’s probably a workbook or UTF-16 text. ${SAVE_AS_CSV_ADVICE}`;
     case 'json_content':
       return `The file holds JSON, not CSV. To bring back a FlagDocket packet, use “${IMPORT_TEXT.restoreFromPacket}”.`;
     case 'empty_file':
@@ -110,6 +110,8 @@ function describeViolation(violation: ValidationError, input: FlagInput): string
   switch (violation.code) {
     case 'key_required':
       return 'This row has no key.';
+    case 'key_has_capitals':
+      return `${describeCell('key', input.key)} has capital letters.`;
     case 'key_malformed':
       return `${describeCell('key', input.key)} isn’t valid. ${message}${describeLookalike(input.key)}`;
     case 'rollout_mismatch':

@@ -32,7 +32,7 @@ export const COLUMN_GUIDE: Record<FlagField, { hint: string; example: string }> 
 export const IMPORT_TEXT = {
   title: 'Import',
   introTitle: 'Bring in your spreadsheet',
-  introMessage: `Save it as CSV UTF-8, with up to ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows and ${formatByteCount(MAX_IMPORT_BYTE_COUNT)}. You’ll see every row before anything is saved.`,
+  introMessage: `Up to ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows and ${formatByteCount(MAX_IMPORT_BYTE_COUNT)}, saved as CSV UTF-8. You’ll see every row before anything is stored.`,
   chooseFile: 'Choose CSV file',
   chooseAnotherFile: 'Choose another file',
   changeFile: 'Change file',
@@ -103,8 +103,7 @@ export const IMPORT_PREVIEW_TEXT = {
   importValidRows: 'Import valid rows',
   undo: 'Undo',
   undoLowerCase: 'Undo lower case',
-  lowerCaseApplied:
-    'Keys are now lower case. Flags without a name keep the original spelling as their name.',
+  lowerCaseApplied: 'Keys are lower case. Unnamed flags keep the original as their name.',
   addNote: 'Add note',
   editNote: 'Edit note',
   useNote: 'Use note',
@@ -124,7 +123,7 @@ export const IMPORT_PREVIEW_TEXT = {
   formatTitleRows: (count: number, headerRowNumber: number): string =>
     `The header is row ${headerRowNumber}. ${formatCount(count, 'row above it is', 'rows above it are')} skipped.`,
   formatOutcome: (validCount: number, errorCount: number): string => {
-    if (validCount === 0) return 'No row can be imported until its errors are fixed';
+    if (validCount === 0) return 'Every row has an error to fix first';
     const outcome = `${formatCount(validCount, 'row')} will be imported`;
     return errorCount === 0 ? outcome : `${outcome} and ${formatNumber(errorCount)} skipped`;
   },

@@ -73,7 +73,6 @@ export function RowTable({ rows, children }: RowTableProps): ReactNode {
   return (
     <FlatList
       {...VIRTUAL_LIST_PROPS}
-      tabIndex={0}
       data={rows}
       keyExtractor={({ rowNumber }) => String(rowNumber)}
       renderItem={({ item }) => <TableRow row={item} />}
@@ -93,12 +92,13 @@ const useStyles = createThemedStyles((colors) => ({
   header: { gap: 10 },
   row: {
     flexDirection: 'row',
+
     gap: SPACING.xs,
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  headings: { paddingTop: 0, paddingBottom: SPACING.xs },
-  rowNumber: { minWidth: 38, paddingTop: 2 },
+  headings: { paddingTop: 2, paddingBottom: SPACING.xs },
+  rowNumber: { minWidth: 38, paddingRight: SPACING.xs },
   keyLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
 }));

@@ -13,12 +13,11 @@ import type {
   NewRow,
   RowProblem,
 } from './importTypes';
-import { parseCells } from './parseCells';
-import type { ParsedCells, ValueFormats } from './parseCells';
+import type { ParsedCells, RowParser } from './parseCells';
 
 export interface MarkingContext {
-  columnIndexes: ReadonlyMap<FlagField, number>;
-  formats: ValueFormats;
+  keyColumnIndex: number;
+  parseRow: RowParser;
   corrections: ImportCorrections;
   flagsByKey: ReadonlyMap<string, Flag>;
   today: CalendarDate;
@@ -84,7 +83,7 @@ function markRow(
   firstRowNumbersByKey: Map<string, number>,
 ): ImportRow {
   const { corrections, flagsByKey, today } = context;
-  const parsedCells = parseCells(cells, context.columnIndexes, context.formats);
+  const parsedCells = context.parseRow(cells);
   const { values, problems } = parsedCells;
   const writtenKey = values.key;
   const key = (corrections.usesLowerCaseKeys ? writtenKey?.toLowerCase() : writtenKey) ?? '';
@@ -108,7 +107,8 @@ function markRow(
   else if (key !== '') firstRowNumbersByKey.set(key, rowNumber);
 
   if (problems.length > 0) {
-    return { status: 'error', rowNumber, key: key || getKeyCell(cells, context), problems };
+    const shownKey = key || (cells[context.keyColumnIndex] ?? '');
+    return { status: 'error', rowNumber, key: shownKey, problems };
   }
   if (storedFlag) {
     const changedFields = findChangedFields(storedFlag, input);
@@ -118,16 +118,12 @@ function markRow(
   return { status: 'new', rowNumber, key, input, createdAtSource };
 }
 
-function getKeyCell(cells: string[], { columnIndexes }: MarkingContext): string {
-  return cells[columnIndexes.get('key') ?? 0] ?? '';
-}
-
 export function markRows({ header, rows }: CsvTable, context: MarkingContext): ImportRow[] {
   const firstRowNumbersByKey = new Map<string, number>();
   return rows.map((row) => {
     const problem = findLayoutProblem(row, header);
     if (!problem) return markRow(row, context, firstRowNumbersByKey);
-    const key = getKeyCell(row.cells, context);
+    const key = row.cells[context.keyColumnIndex] ?? '';
     return { status: 'error', rowNumber: row.rowNumber, key, problems: [problem] };
   });
 }

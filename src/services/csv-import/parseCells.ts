@@ -45,8 +45,8 @@ function createChoiceParser<Value>(
     ),
   );
   return (text) => {
-    // Dropping punctuation from a number would read `-1` and `1%` as `1`.
-    const spelling = /\d/.test(text) ? text.replace(/[.,]0+$/, '') : normalizeWords(text);
+    // Dropping the punctuation would read `-1` as `1`, and `yes?` as `yes`.
+    const spelling = /[\d?]/.test(text) ? text.replace(/[.,]0+$/, '') : normalizeWords(text);
     return resultsBySpelling.get(spelling) ?? { errorCode };
   };
 }
@@ -106,28 +106,55 @@ const CELL_PARSERS: { [Field in FlagField]: CellParser<FlagInput[Field]> } = {
   ),
 };
 
-function storeCell<Field extends FlagField>(
-  { values, problems }: ParsedCells,
+/** These repeat a few values down a column, so each distinct text is parsed once. */
+const CACHED_FIELDS: FlagField[] = [
+  'rolloutPercent',
+  'currentValue',
+  'environment',
+  'permanentState',
+  'isKillSwitch',
+  'createdAt',
+  'expiresAt',
+];
+
+const BLANK_TAGS_PATTERN = /^[|\s]+$/;
+
+/** Returns a function that adds the row's value for `field`, or its problem, to `parsedCells`. */
+function createColumnParser<Field extends FlagField>(
   field: Field,
-  text: string,
+  columnIndex: number,
   formats: ValueFormats,
-): void {
-  const result = CELL_PARSERS[field](text, formats);
-  if ('value' in result) values[field] = result.value;
-  else problems.push({ code: 'unreadable_cell', errorCode: result.errorCode, field, text });
+): (cells: string[], parsedCells: ParsedCells) => void {
+  const parseCell = CELL_PARSERS[field];
+  const cache = CACHED_FIELDS.includes(field)
+    ? new Map<string, CellResult<FlagInput[Field]>>()
+    : null;
+  return (cells, { values, problems }) => {
+    const text = cells[columnIndex];
+    // A tags cell that holds only separators is blank, and so must not erase stored tags.
+    if (!text || (field === 'tags' && BLANK_TAGS_PATTERN.test(text))) return;
+    let result = cache?.get(text);
+    if (!result) {
+      result = parseCell(text, formats);
+      cache?.set(text, result);
+    }
+    if ('value' in result) values[field] = result.value;
+    else problems.push({ code: 'unreadable_cell', errorCode: result.errorCode, field, text });
+  };
 }
 
-export function parseCells(
-  cells: string[],
+export type RowParser = (cells: string[]) => ParsedCells;
+
+export function createRowParser(
   columnIndexes: ReadonlyMap<FlagField, number>,
   formats: ValueFormats,
-): ParsedCells {
-  const parsedCells: ParsedCells = { values: {}, problems: [] };
-  columnIndexes.forEach((index, field) => {
-    const text = cells[index];
-    // A tags cell that holds only separators is blank, and so must not erase stored tags.
-    const isBlank = !text || (field === 'tags' && /^[|\s]+$/.test(text));
-    if (!isBlank) storeCell(parsedCells, field, text, formats);
-  });
-  return parsedCells;
+): RowParser {
+  const columnParsers = Array.from(columnIndexes, ([field, columnIndex]) =>
+    createColumnParser(field, columnIndex, formats),
+  );
+  return (cells) => {
+    const parsedCells: ParsedCells = { values: {}, problems: [] };
+    columnParsers.forEach((parseColumn) => parseColumn(cells, parsedCells));
+    return parsedCells;
+  };
 }

@@ -8,8 +8,8 @@ import type { CsvRow, CsvTable, FileRefusal } from './importTypes';
 
 /** papaparse's own guess includes `|`, which separates tags, and fails on title rows. */
 const DELIMITERS = [',', ';', '\t'];
-const HEADER_SEARCH_LENGTH = 32_768;
-const HEADER_SEARCH_ROW_COUNT = 100;
+const HEADER_SEARCH_LENGTH = 16_384;
+const HEADER_SEARCH_ROW_COUNT = 50;
 
 /** Excel's delimiter hint. Excel hides the line, so it takes no row number. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=([^\n"])"?[,;\t ]*(?:\n|$)/i;
@@ -25,9 +25,10 @@ interface HeaderCandidate {
 /** papaparse opens a quoted cell only directly after a delimiter, but people type `a, "b, c"`. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
-  const escapedDelimiter = delimiter.replace(/[\\\]^-]/, '\\$&');
-  const quotedCellPattern = new RegExp(`(^|[\n${escapedDelimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g');
-  return text.replace(quotedCellPattern, '$1$2');
+  const boundary = `\n${delimiter.replace(/[\\\]^-]/, '\\$&')}`;
+  // The test spares files whose spaces precede only escaped quotes, which is the usual case.
+  if (!new RegExp(`(?:^|[${boundary}]) +"(?!"[^"${boundary}])`).test(text)) return text;
+  return text.replace(new RegExp(`(^|[${boundary}]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2');
 }
 
 /** `newline` is explicit because papaparse's guess takes quadratic time on Hermes. */
@@ -67,11 +68,10 @@ function findHeader(text: string, delimiters: string[]): HeaderCandidate | undef
 }
 
 /** A formatted sheet can end in a million rows of bare delimiters, which are slow to parse. */
-function removeTrailingEmptyRows(text: string): string {
+function removeTrailingEmptyCells(text: string): string {
   let endIndex = text.length;
   while (endIndex > 0 && ',;\t\n '.includes(text.charAt(endIndex - 1))) endIndex -= 1;
-  const lineEndIndex = text.indexOf('\n', endIndex);
-  return lineEndIndex === -1 ? text : text.slice(0, lineEndIndex);
+  return text.slice(0, endIndex);
 }
 
 export function parseCsvTable(fileText: string): CsvTable | FileRefusal {
@@ -79,9 +79,9 @@ export function parseCsvTable(fileText: string): CsvTable | FileRefusal {
   if (fileText.includes('\0')) return { status: 'refused', code: 'nul_character' };
   if (JSON_START_PATTERN.test(fileText)) return { status: 'refused', code: 'json_content' };
 
-  const fullText = removeTrailingEmptyRows(fileText.replace(/\r\n?/g, '\n'));
+  const fullText = fileText.replace(/\r\n?/g, '\n');
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE_PATTERN.exec(fullText) ?? [];
-  const text = fullText.slice(separatorLine.length);
+  const text = removeTrailingEmptyCells(fullText.slice(separatorLine.length));
   const candidate = findHeader(text, declaredDelimiter ? [declaredDelimiter] : DELIMITERS);
   if (!candidate) return { status: 'refused', code: 'empty_file' };
 

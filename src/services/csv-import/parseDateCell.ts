@@ -18,6 +18,7 @@ const MONTH_NAMES = [
   'december',
 ];
 
+const BARE_DATE_PATTERN = /^[\d./-]+$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const TIME_PATTERN =
   /(?:t|,? (?:at )?)\d\d?:\d\d[\d:.,]*(?: ?[a-z]{1,4}){0,2}(?: ?[+-][\d:]{1,5})?$/;
@@ -42,7 +43,10 @@ export type DateCell = CellResult<CalendarDate> | OrderDependentDate;
 /** A two-digit `yearText` is in 2000–2099. */
 function buildDate(yearText = '', monthText = '', dayText = ''): CalendarDate | null {
   const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0);
-  const date = createCalendarDate(year, Number(monthText), Number(dayText));
+  const month = Number(monthText);
+  // Hermes rolls month 0 or 13 into another year, where Node gives an invalid date.
+  if (month < 1 || month > MONTH_NAMES.length) return null;
+  const date = createCalendarDate(year, month, Number(dayText));
   return isCalendarDate(date) ? date : null;
 }
 
@@ -56,14 +60,17 @@ function parseNamedMonthDate(yearText?: string, monthName = '', dayText?: string
   return toDateResult(buildDate(yearText, String(month), dayText));
 }
 
-/** Reads the day as written: a time and a time zone are dropped, never converted. */
-export function parseDateCell(cellText: string): DateCell {
-  if (isCalendarDate(cellText)) return { value: cellText };
-  const text = normalizeTypography(cellText)
+function removeWeekdayAndTime(cellText: string): string {
+  return normalizeTypography(cellText)
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY_PATTERN, '')
     .replace(TIME_PATTERN, '');
+}
+
+/** Reads the day as written: a time and a time zone are dropped, never converted. */
+export function parseDateCell(cellText: string): DateCell {
+  const text = BARE_DATE_PATTERN.test(cellText) ? cellText : removeWeekdayAndTime(cellText);
 
   const yearFirst = YEAR_FIRST_PATTERN.exec(text) ?? COMPACT_PATTERN.exec(text);
   if (yearFirst) return toDateResult(buildDate(yearFirst[1], yearFirst[2], yearFirst[3]));

@@ -8,6 +8,7 @@ import { NO_CORRECTIONS } from './importTypes';
 import type { CsvTable, FileRefusal, ImportCorrections, PreviewResult } from './importTypes';
 import { mapColumns } from './mapColumns';
 import { markRows } from './markRows';
+import { createRowParser } from './parseCells';
 import { parseCsvTable } from './parseCsvTable';
 
 const DATE_FIELDS = ['createdAt', 'expiresAt'] as const;
@@ -22,7 +23,8 @@ function buildPreview(
   const mapping = mapColumns(table, corrections.keyColumnIndex);
   if (mapping.status === 'refused') return mapping;
   const { columnIndexes, ignoredColumnIndexes } = mapping;
-  if (!columnIndexes.has('key')) {
+  const keyColumnIndex = columnIndexes.get('key');
+  if (keyColumnIndex === undefined) {
     const firstRowCells = table.rows[0]?.cells ?? [];
     return { status: 'needs_key_column', header: table.header, firstRowCells };
   }
@@ -34,12 +36,12 @@ function buildPreview(
   if (example && !dateOrder) return { status: 'needs_date_order', example };
 
   const rolloutIndex = columnIndexes.get('rolloutPercent');
-  const formats = {
+  const parseRow = createRowParser(columnIndexes, {
     dateCellsByText: dateSurvey.dateCellsByText,
     dateOrder,
     hasFractionRollouts: rolloutIndex !== undefined && isFractionColumn(table.rows, rolloutIndex),
-  };
-  const context = { columnIndexes, formats, corrections, flagsByKey, today, defaultExpiryDays };
+  });
+  const context = { keyColumnIndex, parseRow, corrections, flagsByKey, today, defaultExpiryDays };
   const rows = markRows(table, context);
   const rowCounts = { new: 0, update: 0, error: 0 };
   rows.forEach(({ status }) => (rowCounts[status] += 1));

@@ -47,7 +47,7 @@ export const PACKET_TEXT = {
   emptyScopeTitle: 'Nothing in this packet',
   emptyScopeMessages: {
     filter: 'No flag matches this filter. Try a shorter search or fewer conditions.',
-    selection: 'No flag is selected. Choose the flags to hand over.',
+    selection: 'No flag is selected yet. Choose the flags that you want to hand over.',
   },
   emptyScopeNote: 'A packet needs at least one flag.',
   continue: 'Continue to export',
@@ -55,8 +55,8 @@ export const PACKET_TEXT = {
   formatDecisionCount: (decisionCount: number): string => formatCount(decisionCount, 'decision'),
   formatOutsideLinks: (linkCount: number): string =>
     linkCount === 1
-      ? '1 link leads to a flag outside this packet. The PDF names that flag; JSON leaves the link out.'
-      : `${formatCount(linkCount, 'link')} lead to flags outside this packet. The PDF names those flags; JSON leaves the links out.`,
+      ? '1 link leads to a flag outside this packet. The PDF names that flag; JSON omits the link.'
+      : `${formatCount(linkCount, 'link')} lead to flags outside this packet. The PDF names those flags; JSON omits the links.`,
 } as const;
 
 function describeFilter({ searchText, segment, states, owners, tags }: FlagFilter): string {

@@ -60,7 +60,11 @@ export function describeLostRecords(flagCount: number, decisionCount: number): s
   if (flagCount + decisionCount === 0) {
     return 'The packet has every flag and decision on this phone. Any edits since its export will be lost.';
   }
-  return `${formatCount(flagCount, 'flag')} and ${formatCount(decisionCount, 'decision')} on this phone aren’t in the packet and will be lost, as will any edits since its export.`;
+  const losses = [
+    ...(flagCount > 0 ? [formatCount(flagCount, 'flag')] : []),
+    ...(decisionCount > 0 ? [formatCount(decisionCount, 'decision')] : []),
+  ];
+  return `You will lose ${formatList(losses)} that the packet doesn’t have, and any edits since its export.`;
 }
 
 function describeFieldDefect(defect: FieldDefect): string {

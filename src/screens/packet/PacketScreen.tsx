@@ -61,17 +61,19 @@ export function PacketScreen({ navigation, route }: ScreenProps<'Packet'>): Reac
     );
   }
 
-  const isEmpty = scoredFlags.length === 0;
+  const isScopeEmpty = scoredFlags.length === 0;
   return (
     <ScreenLayout
       title={PACKET_TEXT.title}
       footer={
         <>
-          <FooterNote text={isEmpty ? PACKET_TEXT.emptyScopeNote : describeRecordCounts(records)} />
+          <FooterNote
+            text={isScopeEmpty ? PACKET_TEXT.emptyScopeNote : describeRecordCounts(records)}
+          />
           <ActionButton
             label={PACKET_TEXT.continue}
             trailingIcon="arrow-right"
-            isDisabled={isEmpty}
+            isDisabled={isScopeEmpty}
             onPress={() => navigation.navigate('Export', { scopeKind, ...options })}
           />
         </>

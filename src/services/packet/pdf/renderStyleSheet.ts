@@ -12,10 +12,10 @@ const KEY_FONTS = "Menlo, 'Noto Sans Mono', monospace";
 const BASE_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 11px/1.4 ${TEXT_FONTS}; color: ${colors.text}; overflow-wrap: anywhere; }
+body { font: 10.5px/1.4 ${TEXT_FONTS}; color: ${colors.text}; overflow-wrap: anywhere; }
 b { font-weight: 600; }
 bdi { white-space: pre-wrap; }
-code { font: 10.5px/1.4 ${KEY_FONTS}; }
+code { font: 10px/1.4 ${KEY_FONTS}; }
 li { list-style: none; }
 h3 { font-size: 12px; }
 .muted { color: ${colors.textSecondary}; }
@@ -78,7 +78,8 @@ article:first-of-type { break-inside: auto; }
 article header { display: flex; align-items: center; gap: 6px; padding: 6px 12px; border-radius: 9px 9px 0 0; background: ${colors.primaryContainer}; }
 article header div { flex: 1; min-width: 0; }
 article header code { font-size: 12px; font-weight: 700; }
-dl { display: grid; grid-template-columns: repeat(5, minmax(0, 1fr)); gap: 3px 8px; padding: 6px 12px; }
+dl { display: flex; flex-wrap: wrap; padding: 4px 4px 4px 12px; }
+dl div { min-width: 19.9%; padding: 2px 8px 1px 0; }
 dt, .label { font-size: 9.5px; color: ${colors.textSecondary}; }
 dd { font-weight: 600; }
 .row { padding: 1px 12px 1px 104px; }

@@ -1,10 +1,10 @@
 import { REFERENCE_DATE } from '../../../dev/sample-data/recordBuilders';
 import type { PacketOptions, PacketScope } from '../../../src/domain/packet';
 import type { RegisterRecords } from '../../../src/domain/records';
+import { EMPTY_REGISTER } from '../../../src/domain/registerChange';
 import type { ExportRequest } from '../../../src/services/packet/exportPacket';
 import { serializePacketJson } from '../../../src/services/packet/serializePacketJson';
 import type { RegisterState } from '../../../src/store/registerStore';
-import { createRegister } from '../../support/createTestContext';
 
 export const ALL_FLAGS: PacketScope = { kind: 'all' };
 export const ALL_OPTIONS: PacketOptions = { includesLog: true, includesNotice: true };
@@ -17,7 +17,7 @@ export const JSON_REQUEST: ExportRequest = {
 export const PDF_REQUEST: ExportRequest = { ...JSON_REQUEST, format: 'pdf' };
 
 export function createState(records: Partial<RegisterRecords>): RegisterState {
-  return { ...createRegister(records), today: REFERENCE_DATE };
+  return { ...EMPTY_REGISTER, ...records, today: REFERENCE_DATE };
 }
 
 /** `records` need not be valid. */

@@ -2,7 +2,9 @@
 export type CalendarDate = string;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
-const CALENDAR_DATE_PATTERN = /^(19|[2-9]\d)\d\d-\d\d-\d\d$/;
+
+/** The pattern limits the month because Hermes rolls month 00 or 13 into another year. */
+const CALENDAR_DATE_PATTERN = /^(19|[2-9]\d)\d\d-(0[1-9]|1[0-2])-\d\d$/;
 
 function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;

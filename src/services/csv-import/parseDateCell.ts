@@ -43,10 +43,7 @@ export type DateCell = CellResult<CalendarDate> | OrderDependentDate;
 /** A two-digit `yearText` is in 2000–2099. */
 function buildDate(yearText = '', monthText = '', dayText = ''): CalendarDate | null {
   const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0);
-  const month = Number(monthText);
-  // Hermes rolls month 0 or 13 into another year, where Node gives an invalid date.
-  if (month < 1 || month > MONTH_NAMES.length) return null;
-  const date = createCalendarDate(year, month, Number(dayText));
+  const date = createCalendarDate(year, Number(monthText), Number(dayText));
   return isCalendarDate(date) ? date : null;
 }
 

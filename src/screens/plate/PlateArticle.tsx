@@ -19,7 +19,7 @@ const MAX_ARTICLE_WIDTH = 570;
 
 export function PlateArticle({ plate }: { plate: Plate }): ReactNode {
   return (
-    <ScrollColumn tabIndex={0} contentContainerStyle={styles.article}>
+    <ScrollColumn contentContainerStyle={styles.article}>
       <View style={layoutStyles.stack}>
         <View style={layoutStyles.spacedRow}>
           <TonePill label={plate.topic} icon={getTopicIcon(plate.topic)} />

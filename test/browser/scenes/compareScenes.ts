@@ -53,6 +53,7 @@ export const COMPARE_SCENES: Scene[] = [
     navigate: async (page) => {
       await pressInOrder(page, 'Compare', 'Compare the most stale', 'Make a packet from these');
       await press(page, 'Choose flags');
+      await enterText(page, 'Search key, name or owner', 'auth.passkeys');
       await press(page, 'auth.passkeys', 'checkbox');
       await pressInOrder(page, 'Done', 'Back');
     },

@@ -22,7 +22,7 @@ export function BrowserDatePicker({
     <DialogFrame
       title={title}
       onDismiss={onCancel}
-      confirmAction={{
+      primaryButton={{
         label: COMMON_TEXT.done,
         isDisabled: !isCalendarDate(date),
         onPress: () => onPick(date),

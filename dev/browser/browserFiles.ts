@@ -61,7 +61,7 @@ function openPrintDialog(uri: string): void {
   document.body.append(frame);
 }
 
-function downloadFile(uri: string): void {
+function saveToDownloads(uri: string): void {
   const link = document.createElement('a');
   link.href = uri;
   link.download = fileNamesByUri.get(uri) ?? '';
@@ -71,7 +71,7 @@ function downloadFile(uri: string): void {
 export const browserShareSheet: ShareSheet = {
   shareFile: ({ uri, mimeType }) => {
     if (mimeType === 'application/pdf') openPrintDialog(uri);
-    else downloadFile(uri);
+    else saveToDownloads(uri);
     return Promise.resolve();
   },
 };

@@ -33,7 +33,6 @@ export const COMPARE_TEXT = {
   edit: 'Edit',
   editLabel: 'Add or drop flags',
   chooseFlags: 'Choose flags',
-  clearSelection: 'Clear',
   compareMostStale: 'Compare the most stale',
   makePacket: 'Make a packet from these',
   legendTitle: 'Needs attention',

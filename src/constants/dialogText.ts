@@ -17,6 +17,8 @@ export const DELETE_FLAG_TEXT = {
 
 export const FLAG_PICKER_TEXT = {
   searchPlaceholder: 'Search key, name or owner',
+  chooseFlags: 'Choose flags',
+  clear: 'Clear',
   noMatch: 'No flag matches this search.',
   noFlags: 'There is no flag to choose.',
 } as const;
@@ -33,8 +35,5 @@ export const FILTER_TEXT = {
     selectedCount > 0 ? `${label} · ${formatNumber(selectedCount)}` : label,
   formatValue: (label: string, flagCount: number): string =>
     `${label}, ${formatCount(flagCount, 'flag')}`,
-  formatOwnerChip: (owner: string): string =>
-    owner === '' ? COMMON_TEXT.noOwner : `Owner: ${owner}`,
-  formatTagChip: (tag: string): string => `Tag: ${tag}`,
   formatRemoveChip: (label: string): string => `Remove filter ${label}`,
 } as const;

@@ -11,7 +11,6 @@ export const SORT_ORDER_TEXT: Record<FlagSortOrder, { title: string; description
 
 export const FLAG_LIST_TEXT = {
   title: 'Flags',
-  searchPlaceholder: 'Search key, name or owner',
   filter: 'Filter',
   activeFilter: 'Filter, active',
   sortTitle: 'Sort by',

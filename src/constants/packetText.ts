@@ -2,8 +2,7 @@ import type { FlagFilter } from '../domain/flagFilter';
 import type { PacketScope } from '../domain/packet';
 import type { RegisterRecords } from '../domain/records';
 import { formatCount, formatList } from '../utils/format';
-import { FILTER_TEXT } from './dialogText';
-import { LIFECYCLE_LABELS, SEGMENT_LABELS } from './labels';
+import { listFilterConditions } from './filterConditions';
 
 const MAX_LISTED_CONDITIONS = 4;
 
@@ -33,7 +32,6 @@ export const PACKET_TEXT = {
   noFlagsMessage: 'A packet is a PDF or JSON copy of your flags to hand over. Add a flag first.',
   scope: 'Scope',
   editFilter: 'Edit filter',
-  chooseFlags: 'Choose flags',
   clearSelection: 'Clear selection',
   includeLog: 'Include the log',
   includeLogHint: 'The decisions about these flags',
@@ -59,13 +57,11 @@ export const PACKET_TEXT = {
       : `${formatCount(linkCount, 'link')} lead to flags outside this packet. The PDF names those flags; JSON omits the links.`,
 } as const;
 
-function describeFilter({ searchText, segment, states, owners, tags }: FlagFilter): string {
+function describeFilter(filter: FlagFilter): string {
+  const { searchText } = filter;
   const conditions = [
     ...(searchText.trim() === '' ? [] : [`Search: “${searchText.trim()}”`]),
-    ...(segment ? [SEGMENT_LABELS[segment]] : []),
-    ...states.map((state) => LIFECYCLE_LABELS[state]),
-    ...owners.map(FILTER_TEXT.formatOwnerChip),
-    ...tags.map(FILTER_TEXT.formatTagChip),
+    ...listFilterConditions(filter).map(({ label }) => label),
   ];
   if (conditions.length === 0) return 'Filter with no conditions';
   return `Filtered by ${formatList(conditions, MAX_LISTED_CONDITIONS)}`;

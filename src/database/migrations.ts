@@ -6,7 +6,7 @@ import type { SqlConnection } from './sqlConnection';
  * Columns have the names of the record fields. `entryOrder` is an explicit row ID because VACUUM
  * may renumber implicit ones.
  */
-const CREATE_TABLES = `
+const VERSION_1_SCHEMA = `
   CREATE TABLE flags (
     entryOrder INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -93,12 +93,12 @@ const CREATE_TABLES = `
 `;
 
 /** The migration at index N produces schema version N + 1. Append; never edit a released one. */
-const MIGRATIONS = [CREATE_TABLES];
+const MIGRATIONS = [VERSION_1_SCHEMA];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 /** Brings the database to `SCHEMA_VERSION` in one transaction, or throws and changes nothing. */
-export async function migrateSchema(connection: SqlConnection): Promise<void> {
+export async function applyMigrations(connection: SqlConnection): Promise<void> {
   const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > SCHEMA_VERSION)

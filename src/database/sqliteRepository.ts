@@ -2,7 +2,7 @@ import type { Register } from '../domain/records';
 import type { RegisterChange } from '../domain/registerChange';
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import { createSerialQueue } from '../utils/serialQueue';
-import { migrateSchema } from './migrations';
+import { applyMigrations } from './migrations';
 import type { RegisterRepository } from './repository';
 import { runInTransaction } from './sqlConnection';
 import type { SqlConnection } from './sqlConnection';
@@ -61,7 +61,7 @@ async function executeChange(connection: SqlConnection, change: RegisterChange):
 /** Migrates the database if needed. Rejects, changing nothing, if it is damaged or newer. */
 export async function openSqliteRepository(connection: SqlConnection): Promise<RegisterRepository> {
   await connection.execAsync(CONNECTION_PRAGMAS);
-  await migrateSchema(connection);
+  await applyMigrations(connection);
 
   const enqueue = createSerialQueue();
   const enqueueTransaction = (runStatements: () => Promise<void>): Promise<void> =>

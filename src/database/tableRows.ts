@@ -85,7 +85,7 @@ function buildJsonExpression(column: string, type: ColumnType): string {
   return type === 'json' ? `json(${column})` : column;
 }
 
-/** Returns every row of `table` in entry order. */
+/** Returns every row of `table`: flags in key order, and other rows in entry order. */
 export async function selectRows<Table extends TableName>(
   connection: SqlConnection,
   table: Table,
@@ -95,7 +95,7 @@ export async function selectRows<Table extends TableName>(
   );
   const result = await connection.getFirstAsync<{ rowsJson: string }>(
     `SELECT json_group_array(json_object(${members.join(', ')})) AS rowsJson
-     FROM (SELECT * FROM ${table} ORDER BY entryOrder)`,
+     FROM (SELECT * FROM ${table} ORDER BY ${table === 'flags' ? 'key' : 'entryOrder'})`,
   );
   if (!result) throw new Error(`Aggregate query on table ${table} returned no row`);
   return JSON.parse(result.rowsJson) as RowTypes[Table][];

@@ -1,6 +1,8 @@
 /** A calendar day as `YYYY-MM-DD`. Two values compare correctly as strings. */
 export type CalendarDate = string;
 
+export const MIN_CALENDAR_DATE: CalendarDate = '1900-01-01';
+
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** The pattern limits the month because Hermes rolls month 00 or 13 into another year. */

@@ -1,33 +1,50 @@
+import type { Flag } from './records';
 import type { ScoredFlag } from './scoredFlag';
 
 export const FLAG_SORT_ORDERS = ['score', 'age', 'expiry', 'key'] as const;
 export type FlagSortOrder = (typeof FLAG_SORT_ORDERS)[number];
 
-type FlagComparator = (first: ScoredFlag, second: ScoredFlag) => number;
+/** More than the days between any two calendar dates. */
+const DAY_LIMIT = 4_000_000;
 
-/** Sorts after every real expiry date. */
-const NO_EXPIRY_DAYS = Number.MAX_SAFE_INTEGER;
-
-function compareByKey(first: ScoredFlag, second: ScoredFlag): number {
-  return first.flag.key < second.flag.key ? -1 : 1;
-}
-
-function getExpiryRank({ flag, daysUntilExpiry }: ScoredFlag): number {
-  return daysUntilExpiry === null || flag.lifecycle === 'removed'
-    ? NO_EXPIRY_DAYS
-    : daysUntilExpiry;
-}
-
-const COMPARATORS: Record<FlagSortOrder, FlagComparator> = {
-  score: (first, second) =>
-    second.score - first.score || second.ageDays - first.ageDays || compareByKey(first, second),
-  age: (first, second) => second.ageDays - first.ageDays || compareByKey(first, second),
-  expiry: (first, second) =>
-    getExpiryRank(first) - getExpiryRank(second) || compareByKey(first, second),
-  key: compareByKey,
+/** Each gives a whole number from 0 up, and a lower rank comes first. */
+const RANK_FUNCTIONS: Record<Exclude<FlagSortOrder, 'key'>, (scoredFlag: ScoredFlag) => number> = {
+  score: ({ score, ageDays }) => (101 - score) * DAY_LIMIT - ageDays,
+  age: ({ ageDays }) => DAY_LIMIT - ageDays,
+  expiry: ({ flag, daysUntilExpiry }) =>
+    DAY_LIMIT +
+    (daysUntilExpiry === null || flag.lifecycle === 'removed' ? DAY_LIMIT : daysUntilExpiry),
 };
 
-/** Highest score, oldest, soonest expiry or lowest key first. Returns a new array. */
+/** Returns `items` itself if it is in order already, as the register's flags are. */
+function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  const keys = items.map(getKey);
+  const isSorted = keys.every((key, index) => key >= (keys[index - 1] ?? ''));
+  return isSorted
+    ? items
+    : items.slice().sort((first, second) => (getKey(first) < getKey(second) ? -1 : 1));
+}
+
+/**
+ * A stable sort. Each rank and index are packed into one number, because Hermes sorts a typed array
+ * several times faster than it calls a comparator.
+ */
+function sortByRank<Item>(items: Item[], getRank: (item: Item) => number): Item[] {
+  const itemCount = items.length;
+  const packedRanks = new Float64Array(itemCount);
+  items.forEach((item, index) => (packedRanks[index] = getRank(item) * itemCount + index));
+  packedRanks.sort();
+  return items.map(
+    (_item, position) => items[(packedRanks[position] as number) % itemCount] as Item,
+  );
+}
+
+export function sortFlagsByKey(flags: Flag[]): Flag[] {
+  return sortByKey(flags, ({ key }) => key);
+}
+
+/** Highest score, oldest, soonest expiry or lowest key first. Ties order by age for scores, then by key. */
 export function sortFlags(scoredFlags: ScoredFlag[], order: FlagSortOrder): ScoredFlag[] {
-  return scoredFlags.slice().sort(COMPARATORS[order]);
+  const flagsInKeyOrder = sortByKey(scoredFlags, ({ flag }) => flag.key);
+  return order === 'key' ? flagsInKeyOrder : sortByRank(flagsInKeyOrder, RANK_FUNCTIONS[order]);
 }

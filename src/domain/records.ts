@@ -104,7 +104,7 @@ export interface RegisterSettings {
   noticeAcknowledged: boolean;
 }
 
-/** The records that a JSON packet carries. Each array is in entry order. */
+/** The records that a JSON packet carries. Stored flags are in key order, the rest in entry order. */
 export interface RegisterRecords {
   flags: Flag[];
   dependencies: Dependency[];

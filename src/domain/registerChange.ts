@@ -1,3 +1,4 @@
+import { sortFlagsByKey } from './flagSort';
 import type {
   BranchTest,
   Decision,
@@ -61,7 +62,7 @@ export function applyRegisterChange(register: Register, change: RegisterChange):
   const { deletedFlagId, deletedDependencyId } = change;
   const dependencies = upsertRecords(register.dependencies, change.dependencies);
   const changedRegister: Register = {
-    flags: upsertRecords(register.flags, change.flags),
+    flags: sortFlagsByKey(upsertRecords(register.flags, change.flags)),
     dependencies: deletedDependencyId
       ? dependencies.filter(({ id }) => id !== deletedDependencyId)
       : dependencies,

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../utils/memoize';
 import { toDayNumber } from './calendarDate';
 import type { CalendarDate } from './calendarDate';
 import { isActiveFlag } from './lifecycle';
@@ -26,12 +27,15 @@ function countPassingPaths(branchTests: BranchTest[]): Map<string, number> {
   return countsByFlagId;
 }
 
+/** Saving a flag or a decision leaves the tests as they are, and so reuses the counts. */
+const getPassingPathCounts = memoizeByIdentity(countPassingPaths);
+
 export function scoreFlags(
   flags: Flag[],
   branchTests: BranchTest[],
   today: CalendarDate,
 ): ScoredFlag[] {
-  const passingPathCounts = countPassingPaths(branchTests);
+  const passingPathCounts = getPassingPathCounts(branchTests);
   const todayNumber = toDayNumber(today);
   return flags.map((flag) => {
     const daysUntilExpiry =

@@ -19,7 +19,7 @@ export interface ValidatedFormOptions<Values> {
   failureMessage?: string;
 }
 
-export interface FormStatus {
+export interface SubmissionState {
   submit: () => void;
   /** Rises by one each time a submit is refused for errors. */
   rejectedSubmitCount: number;
@@ -29,7 +29,7 @@ export interface FormStatus {
   isSaved: boolean;
 }
 
-export interface ValidatedForm<Values> extends FormStatus {
+export interface ValidatedForm<Values> extends SubmissionState {
   values: Values;
   setValues: (changedValues: Partial<Values>) => void;
   /** Errors appear at the first submit and then follow each change. */

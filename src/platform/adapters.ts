@@ -48,7 +48,7 @@ export interface ShareSheet {
 export interface DatePickerProps {
   title: string;
   initialDate: CalendarDate;
-  minDate?: CalendarDate;
+  minDate: CalendarDate;
   maxDate?: CalendarDate;
   onPick: (date: CalendarDate) => void;
   onCancel: () => void;

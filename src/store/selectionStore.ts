@@ -1,6 +1,8 @@
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
+import { toggleItem } from '../utils/collections';
+
 /** The flags picked for Compare or a packet, in the order picked. */
 export interface SelectionState {
   selectedFlagIds: string[];
@@ -14,9 +16,7 @@ export function createSelectionStore(): StoreApi<SelectionState> {
     setSelectedFlagIds: (selectedFlagIds) => set({ selectedFlagIds }),
     toggleFlagId: (flagId) =>
       set(({ selectedFlagIds }) => ({
-        selectedFlagIds: selectedFlagIds.includes(flagId)
-          ? selectedFlagIds.filter((id) => id !== flagId)
-          : [...selectedFlagIds, flagId],
+        selectedFlagIds: toggleItem(selectedFlagIds, flagId),
       })),
   }));
 }

@@ -13,6 +13,11 @@ export function groupItems<Item, Key>(
   return groups;
 }
 
+/** Appends `item`, or removes it if `items` has it. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
 /** `getKey` must return a different key for each item. */
 export function indexItems<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item> {
   const index = new Map<Key, Item>();

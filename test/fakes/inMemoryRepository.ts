@@ -1,5 +1,6 @@
 import type { RegisterRepository } from '../../src/database/repository';
 import { validateFlagFields } from '../../src/domain/flagRules';
+import { sortFlagsByKey } from '../../src/domain/flagSort';
 import type { Register } from '../../src/domain/records';
 import { EMPTY_REGISTER, applyRegisterChange } from '../../src/domain/registerChange';
 
@@ -50,7 +51,7 @@ export function createInMemoryRepository(initialRegister = EMPTY_REGISTER): InMe
   }
 
   return {
-    readRegister: async () => register,
+    readRegister: async () => ({ ...register, flags: sortFlagsByKey(register.flags) }),
     writeChange: (change) => storeRegister(applyRegisterChange(register, change)),
     replaceRecords: ({ flags, dependencies, branchTests, decisions }) =>
       storeRegister({ ...register, flags, dependencies, branchTests, decisions }),

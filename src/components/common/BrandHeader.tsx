@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
 
 import { COMMON_TEXT } from '../../constants/commonText';
-import { BRAND_MARK_PATH } from '../../theme/brandMark';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { createThemedStyles, useAppTheme } from '../../theme/useAppTheme';
+import { createThemedStyles } from '../../theme/useAppTheme';
 import { AppText } from './AppText';
+import { BrandCurve, BrandMark } from './BrandArtwork';
 
 interface BrandHeaderProps {
   icons?: ReactNode;
@@ -18,23 +17,13 @@ interface BrandHeaderProps {
 /** The blue header with its darker curve, ending in the rounded top of the sheet below it. */
 export function BrandHeader({ icons, children }: BrandHeaderProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.curve} />
+      <BrandCurve />
       <View style={[layoutStyles.column, styles.content]}>
         <View style={styles.titleRow}>
-          <Svg aria-hidden width={28} height={28} viewBox="0 0 24 24">
-            <Path
-              d={BRAND_MARK_PATH}
-              fill="none"
-              stroke={colors.onHeader}
-              strokeWidth={1.8}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Svg>
+          <BrandMark />
           <AppText role="heading" variant="title" color="onHeader" style={styles.title} isCompact>
             {COMMON_TEXT.appName}
           </AppText>
@@ -49,15 +38,6 @@ export function BrandHeader({ icons, children }: BrandHeaderProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   header: { overflow: 'hidden', backgroundColor: colors.header },
-  curve: {
-    position: 'absolute',
-    top: -240,
-    bottom: 0,
-    left: 0,
-    right: '31%',
-    borderBottomRightRadius: 240,
-    backgroundColor: colors.headerAccent,
-  },
   content: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   titleRow: { minHeight: 52, flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   title: { flex: 1, marginLeft: SPACING.sm },

@@ -9,8 +9,8 @@ import type { ActionButtonProps } from './ActionButton';
 export function ButtonRow({ buttons }: { buttons: ActionButtonProps[] }): ReactNode {
   return (
     <View style={styles.row}>
-      {buttons.map((button) => (
-        <ActionButton key={button.label} {...button} style={styles.button} />
+      {buttons.map((button, index) => (
+        <ActionButton key={index} {...button} style={styles.button} />
       ))}
     </View>
   );

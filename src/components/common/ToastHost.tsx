@@ -36,7 +36,11 @@ export function ToastHost({ isInDialog = false }: { isInDialog?: boolean }): Rea
   if (!toast) return null;
   const icon = toast.tone === 'success' ? 'check-circle-outline' : 'alert-circle-outline';
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      style={
+        isInDialog ? styles.dialogHost : [styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]
+      }
+    >
       <View role="alert" style={styles.toast}>
         <AppIcon name={icon} color="onInverseSurface" />
         <View style={[layoutStyles.fill, layoutStyles.spacedRow, styles.body]}>
@@ -61,9 +65,11 @@ export function ToastHost({ isInDialog = false }: { isInDialog?: boolean }): Rea
 
 const useStyles = createThemedStyles((colors) => ({
   host: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center' },
+  /** Below the dialog and never over its buttons. */
+  dialogHost: { width: '100%', alignItems: 'center' },
   toast: {
     width: '100%',
-    maxWidth: 520,
+    maxWidth: 460,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -32,7 +32,7 @@ export function DeleteFlagDialog({ flag, onCancel, onDeleted }: DeleteFlagDialog
     <DialogFrame
       title={DELETE_FLAG_TEXT.title}
       onDismiss={onCancel}
-      confirmAction={{
+      primaryButton={{
         label: DELETE_FLAG_TEXT.confirm,
         variant: 'danger',
         onPress: deletion.run,

@@ -19,7 +19,7 @@ interface DialogFrameProps {
   /** Called by the dismiss button, the backdrop and Android's back button. */
   onDismiss: () => void;
   dismissLabel?: string;
-  confirmAction?: ActionButtonProps;
+  primaryButton?: ActionButtonProps;
   /** Gives the dialog its full height and no scroll view, for children with their own list. */
   hasList?: boolean;
   children: ReactNode;
@@ -27,7 +27,7 @@ interface DialogFrameProps {
 
 /** A dialog is open while it is mounted. Open one at a time: iOS cannot present two. */
 export function DialogFrame(props: DialogFrameProps): ReactNode {
-  const { title, onDismiss, dismissLabel = COMMON_TEXT.cancel, confirmAction, hasList } = props;
+  const { title, onDismiss, dismissLabel = COMMON_TEXT.cancel, primaryButton, hasList } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -74,13 +74,13 @@ export function DialogFrame(props: DialogFrameProps): ReactNode {
             )}
             <View style={styles.padded}>
               <ButtonRow
-                buttons={confirmAction ? [dismissAction, confirmAction] : [dismissAction]}
+                buttons={primaryButton ? [dismissAction, primaryButton] : [dismissAction]}
               />
             </View>
           </View>
+          <ToastHost isInDialog />
         </View>
       </KeyboardAvoidingView>
-      <ToastHost isInDialog />
     </Modal>
   );
 }
@@ -91,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACING.sm,
     padding: SPACING.md,
     pointerEvents: 'box-none',
   },

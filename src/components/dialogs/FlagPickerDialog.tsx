@@ -29,7 +29,7 @@ interface FlagPickerDialogProps {
   selectedFlagIds?: string[];
   /** Shown between the search box and the list. */
   status?: ReactNode;
-  confirmAction?: ActionButtonProps;
+  primaryButton?: ActionButtonProps;
   onPick: (flag: Flag) => void;
   onDismiss: () => void;
 }
@@ -71,7 +71,7 @@ export function FlagPickerDialog(props: FlagPickerDialogProps): ReactNode {
       hasList
       title={props.title}
       onDismiss={props.onDismiss}
-      confirmAction={props.confirmAction}
+      primaryButton={props.primaryButton}
     >
       <SearchBox
         placeholder={FLAG_PICKER_TEXT.searchPlaceholder}

@@ -54,7 +54,7 @@ export function TypedConfirmationDialog(props: TypedConfirmationDialogProps): Re
     <DialogFrame
       title={props.title}
       onDismiss={dismissUnlessSaving}
-      confirmAction={{
+      primaryButton={{
         label: props.confirmLabel,
         variant: 'danger',
         onPress: form.submit,

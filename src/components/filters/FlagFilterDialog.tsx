@@ -9,8 +9,8 @@ import {
   filterFlags,
   hasFilterConditions,
 } from '../../domain/flagFilter';
-import type { FlagFacet, FlagFilter } from '../../domain/flagFilter';
-import { useRegister } from '../../hooks/useStores';
+import type { FlagFacet } from '../../domain/flagFilter';
+import { useFlagList, useRegister } from '../../hooks/useStores';
 import { selectScoredFlags } from '../../store/registerSelectors';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -18,30 +18,27 @@ import { TextAction } from '../common/TextAction';
 import { DialogFrame } from '../dialogs/DialogFrame';
 import { FacetValueList } from './FacetValueList';
 
-interface FlagFilterDialogProps {
-  initialFilter: FlagFilter;
-  onApply: (filter: FlagFilter) => void;
-  onDismiss: () => void;
-}
-
-export function FlagFilterDialog({
-  initialFilter,
-  onApply,
-  onDismiss,
-}: FlagFilterDialogProps): ReactNode {
+/** Edits a copy of the Flag list's filter, so that Cancel leaves it as it was. */
+export function FlagFilterDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const flagList = useFlagList((state) => state);
   const scoredFlags = useRegister(selectScoredFlags);
-  const [filter, setFilter] = useState(initialFilter);
+  const [filter, setFilter] = useState(flagList.filter);
   const [facet, setFacet] = useState<FlagFacet>('states');
   const matchCount = useMemo(() => filterFlags(scoredFlags, filter).length, [scoredFlags, filter]);
   const formatTab = (tabFacet: FlagFacet): string =>
     FILTER_TEXT.formatFacetTab(FILTER_TEXT.facetLabels[tabFacet], filter[tabFacet].length);
 
+  function applyFilter(): void {
+    flagList.setFilter(filter);
+    onClose();
+  }
+
   return (
     <DialogFrame
       hasList
       title={FILTER_TEXT.title}
-      onDismiss={onDismiss}
-      confirmAction={{ label: FILTER_TEXT.formatApply(matchCount), onPress: () => onApply(filter) }}
+      onDismiss={onClose}
+      primaryButton={{ label: FILTER_TEXT.formatApply(matchCount), onPress: applyFilter }}
     >
       <SegmentedControl
         label={FILTER_TEXT.facets}

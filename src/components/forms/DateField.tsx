@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { FORM_TEXT } from '../../constants/commonText';
+import { MIN_CALENDAR_DATE } from '../../domain/calendarDate';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useRegister } from '../../hooks/useStores';
@@ -20,7 +21,7 @@ interface DateFieldProps extends FieldMessageProps {
 export function DateField({
   label,
   value,
-  minDate,
+  minDate = MIN_CALENDAR_DATE,
   maxDate,
   onChange,
   ...messageProps
@@ -31,7 +32,7 @@ export function DateField({
 
   // The native pickers show an out-of-range date as the nearest limit without reporting it.
   let initialDate = value ?? today;
-  if (minDate && initialDate < minDate) initialDate = minDate;
+  if (initialDate < minDate) initialDate = minDate;
   if (maxDate && initialDate > maxDate) initialDate = maxDate;
 
   return (

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { FORM_TEXT } from '../../constants/commonText';
-import type { FormStatus } from '../../hooks/useValidatedForm';
+import type { SubmissionState } from '../../hooks/useValidatedForm';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -15,7 +15,7 @@ import { FormScrollColumn } from './FormScrollColumn';
 interface FormScreenProps {
   title: string;
   submitLabel: string;
-  form: FormStatus;
+  form: SubmissionState;
   /** Leaves the screen once the form is saved. Defaults to going back. */
   onSaved?: () => void;
   /** Shown above the submit button. */
@@ -63,7 +63,7 @@ export function FormScreen({
           title={FORM_TEXT.discardTitle}
           dismissLabel={FORM_TEXT.keepEditing}
           onDismiss={() => setBlockedAction(null)}
-          confirmAction={{
+          primaryButton={{
             label: FORM_TEXT.discard,
             variant: 'danger',
             onPress: () => discardChanges(blockedAction),

@@ -13,11 +13,11 @@ import type { DatePickerProps } from '../adapters';
 const MIN_CALENDAR_WINDOW_WIDTH = 375;
 
 function getDateRange({ minDate, maxDate }: DatePickerProps): {
-  minimumDate?: Date;
+  minimumDate: Date;
   maximumDate?: Date;
 } {
   return {
-    minimumDate: minDate ? toLocalNoon(minDate) : undefined,
+    minimumDate: toLocalNoon(minDate),
     maximumDate: maxDate ? toLocalNoon(maxDate) : undefined,
   };
 }
@@ -45,7 +45,7 @@ function IosDatePicker(props: DatePickerProps): ReactNode {
     <DialogFrame
       title={props.title}
       onDismiss={props.onCancel}
-      confirmAction={{ label: COMMON_TEXT.done, onPress: () => props.onPick(date) }}
+      primaryButton={{ label: COMMON_TEXT.done, onPress: () => props.onPick(date) }}
     >
       <DateTimePicker
         mode="date"

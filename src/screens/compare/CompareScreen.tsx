@@ -58,9 +58,7 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactNode
           />
         </ScrollColumn>
       )}
-      {isPickerOpen && (
-        <ComparisonPickerDialog candidates={allFlags} onClose={() => setIsPickerOpen(false)} />
-      )}
+      {isPickerOpen && <ComparisonPickerDialog onClose={() => setIsPickerOpen(false)} />}
     </ScreenLayout>
   );
 }

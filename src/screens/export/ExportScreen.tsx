@@ -4,24 +4,24 @@ import { View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { ButtonRow } from '../../components/common/ButtonRow';
+import { FileCard } from '../../components/common/FileCard';
 import { FooterNote } from '../../components/common/FooterNote';
 import { MessageBanner } from '../../components/common/MessageBanner';
 import { OptionRow } from '../../components/common/OptionRow';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScrollColumn } from '../../components/common/ScrollColumn';
 import { SectionHeading } from '../../components/common/SectionHeading';
+import { PacketCover } from '../../components/packets/PacketCover';
 import { COMMON_TEXT } from '../../constants/commonText';
 import { EXPORT_TEXT, PACKET_FORMAT_TEXT } from '../../constants/exportText';
 import { PACKET_FORMATS, canPrintPacket } from '../../domain/packet';
 import type { PacketFormat } from '../../domain/packet';
+import { usePacketScope } from '../../hooks/usePacketScope';
 import { useRegister } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectPacketRecords } from '../../services/packet/packetContents';
 import type { IconName } from '../../theme/appearance';
 import { layoutStyles } from '../../theme/layoutStyles';
-import { PacketCover } from '../packet/PacketCover';
-import { PacketFileCard } from '../packet/PacketFileCard';
-import { usePacketScope } from '../packet/usePacketScope';
 import { usePacketExport } from './usePacketExport';
 
 const FORMAT_ICONS: Record<PacketFormat, IconName> = { pdf: 'file-pdf-box', json: 'code-json' };
@@ -118,7 +118,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
           />
         )}
         <SectionHeading title={EXPORT_TEXT.fileHeading} isSpaced />
-        <PacketFileCard
+        <FileCard
           icon={FORMAT_ICONS[format]}
           fileName={EXPORT_TEXT.formatFileName(scopeKind, register.today, format)}
           detail={EXPORT_TEXT.retention}

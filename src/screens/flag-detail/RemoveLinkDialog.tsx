@@ -33,7 +33,7 @@ export function RemoveLinkDialog({
     <DialogFrame
       title={FLAG_DETAIL_TEXT.removeLinkTitle}
       onDismiss={onClose}
-      confirmAction={{
+      primaryButton={{
         label: FLAG_DETAIL_TEXT.removeLink,
         variant: 'danger',
         onPress: removal.run,

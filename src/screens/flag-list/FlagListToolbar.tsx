@@ -9,6 +9,7 @@ import { SearchBox } from '../../components/common/SearchBox';
 import { TouchTarget } from '../../components/common/TouchTarget';
 import { FilterChips } from '../../components/filters/FilterChips';
 import { FlagFilterDialog } from '../../components/filters/FlagFilterDialog';
+import { FLAG_PICKER_TEXT } from '../../constants/dialogText';
 import { FLAG_LIST_TEXT, SORT_ORDER_TEXT } from '../../constants/flagListText';
 import { hasFilterConditions } from '../../domain/flagFilter';
 import { useFlagList } from '../../hooks/useStores';
@@ -43,7 +44,7 @@ export function FlagListToolbar({
       <View style={layoutStyles.row}>
         <View style={layoutStyles.fill}>
           <SearchBox
-            placeholder={FLAG_LIST_TEXT.searchPlaceholder}
+            placeholder={FLAG_PICKER_TEXT.searchPlaceholder}
             value={filter.searchText}
             onChange={(searchText) => setFilter({ ...filter, searchText })}
             autoFocus={shouldFocusSearch}
@@ -84,16 +85,7 @@ export function FlagListToolbar({
         </AppText>
       </View>
       {openDialog === 'sort' && <SortOrderDialog onClose={() => setOpenDialog(null)} />}
-      {openDialog === 'filter' && (
-        <FlagFilterDialog
-          initialFilter={filter}
-          onDismiss={() => setOpenDialog(null)}
-          onApply={(appliedFilter) => {
-            setOpenDialog(null);
-            setFilter(appliedFilter);
-          }}
-        />
-      )}
+      {openDialog === 'filter' && <FlagFilterDialog onClose={() => setOpenDialog(null)} />}
     </View>
   );
 }

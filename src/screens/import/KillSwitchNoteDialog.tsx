@@ -28,7 +28,7 @@ export function KillSwitchNoteDialog({ onClose }: { onClose: () => void }): Reac
     <DialogFrame
       title={IMPORT_PREVIEW_TEXT.noteTitle}
       onDismiss={onClose}
-      confirmAction={{ label: IMPORT_PREVIEW_TEXT.useNote, onPress: form.submit }}
+      primaryButton={{ label: IMPORT_PREVIEW_TEXT.useNote, onPress: form.submit }}
     >
       <AppText color="textSecondary">{IMPORT_PREVIEW_TEXT.noteMessage}</AppText>
       <TextField

@@ -6,7 +6,7 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useRegister } from '../../hooks/useStores';
 import { commitImport } from '../../services/csv-import/commitImport';
 import { previewCsvContent } from '../../services/csv-import/previewImport';
-import type { FileCardProps } from './FileCard';
+import type { CsvFileCardProps } from './CsvFileCard';
 import { PreviewView } from './PreviewView';
 import { ProgressView } from './ProgressView';
 import { QuestionView } from './QuestionView';
@@ -22,7 +22,7 @@ function yieldToRenderer(): Promise<void> {
 function PreviewResultView({
   onImport,
   ...fileProps
-}: FileCardProps & { onImport: () => void }): ReactNode {
+}: CsvFileCardProps & { onImport: () => void }): ReactNode {
   const corrections = useImportPreview((state) => state.corrections);
   const result = useRegister((state) =>
     previewCsvContent(fileProps.file.content, state, corrections),
@@ -39,7 +39,7 @@ function PreviewResultView({
 }
 
 /** Shows the file's rows, or the refusal or question that precedes them, and imports them. */
-export function PickedFileView(props: FileCardProps): ReactNode {
+export function PickedFileView(props: CsvFileCardProps): ReactNode {
   const { fileName, content } = props.file;
   const context = useServiceContext();
   const { corrections, showSummary } = useImportPreview((state) => state);

@@ -18,12 +18,12 @@ import { ROW_FILTERS } from '../../services/csv-import/importTypes';
 import type { ImportPreview } from '../../services/csv-import/importTypes';
 import { SPACING } from '../../theme/tokens';
 import { CorrectionBanners } from './CorrectionBanners';
-import { FileCard } from './FileCard';
-import type { FileCardProps } from './FileCard';
+import { CsvFileCard } from './CsvFileCard';
+import type { CsvFileCardProps } from './CsvFileCard';
 import { RowTable } from './RowTable';
 import { useImportPreview } from './useImportPreview';
 
-interface PreviewViewProps extends FileCardProps {
+interface PreviewViewProps extends CsvFileCardProps {
   preview: ImportPreview;
   onImport: () => void;
 }
@@ -52,7 +52,7 @@ export function PreviewView({ preview, onImport, ...fileProps }: PreviewViewProp
       }
     >
       <RowTable rows={shownRows}>
-        <FileCard {...fileProps} />
+        <CsvFileCard {...fileProps} />
         <SegmentedControl
           label={IMPORT_PREVIEW_TEXT.filterLabel}
           options={ROW_FILTERS}

@@ -16,8 +16,8 @@ import { toColumnLetters } from '../../services/csv-import/csvColumns';
 import { DATE_ORDERS } from '../../services/csv-import/importTypes';
 import type { ImportCorrections, ImportQuestion } from '../../services/csv-import/importTypes';
 import { layoutStyles } from '../../theme/layoutStyles';
-import { FileCard } from './FileCard';
-import type { FileCardProps } from './FileCard';
+import { CsvFileCard } from './CsvFileCard';
+import type { CsvFileCardProps } from './CsvFileCard';
 import { useImportPreview } from './useImportPreview';
 
 /** The options are not virtualised, and a file that is not a table can have thousands of columns. */
@@ -51,7 +51,7 @@ function listAnswerOptions(question: ImportQuestion): AnswerOption[] {
 export function QuestionView({
   question,
   ...fileProps
-}: FileCardProps & { question: ImportQuestion }): ReactNode {
+}: CsvFileCardProps & { question: ImportQuestion }): ReactNode {
   const setCorrections = useImportPreview((state) => state.setCorrections);
   const [selectedIndex, setSelectedIndex] = useState(-1);
   const { title, confirm, hint } = IMPORT_QUESTION_TEXT[question.status];
@@ -69,7 +69,7 @@ export function QuestionView({
       }
     >
       <ScrollColumn>
-        <FileCard {...fileProps} />
+        <CsvFileCard {...fileProps} />
         <MessageBanner
           tone="warning"
           icon="help-circle-outline"

@@ -7,14 +7,14 @@ import { ScrollColumn } from '../../components/common/ScrollColumn';
 import { REFUSAL_TITLES, describeRefusal } from '../../constants/importMessages';
 import { IMPORT_TEXT } from '../../constants/importText';
 import type { FileRefusal } from '../../services/csv-import/importTypes';
-import { FileCard } from './FileCard';
-import type { FileCardProps } from './FileCard';
+import { CsvFileCard } from './CsvFileCard';
+import type { CsvFileCardProps } from './CsvFileCard';
 import { RestoreButton } from './RestoreButton';
 
 export function RefusalView({
   refusal,
   ...fileProps
-}: FileCardProps & { refusal: FileRefusal }): ReactNode {
+}: CsvFileCardProps & { refusal: FileRefusal }): ReactNode {
   return (
     <ScreenLayout
       title={IMPORT_TEXT.title}
@@ -26,7 +26,7 @@ export function RefusalView({
       }
     >
       <ScrollColumn>
-        <FileCard {...fileProps} />
+        <CsvFileCard {...fileProps} />
         <EmptyState
           icon="table"
           badgeIcon="exclamation-thick"

@@ -7,8 +7,7 @@ import { SwitchRow } from '../../components/common/SwitchRow';
 import { PACKET_SCOPE_LABELS, PACKET_TEXT } from '../../constants/packetText';
 import type { PacketOptions } from '../../domain/packet';
 import type { PacketScopeKind } from '../../navigation/routes';
-import { FilterScopeEditor } from './FilterScopeEditor';
-import { SelectionScopeEditor } from './SelectionScopeEditor';
+import { FilterScopeControls, SelectionScopeControls } from './ScopeControls';
 
 const SCOPE_KINDS: PacketScopeKind[] = ['all', 'filter', 'selection'];
 
@@ -16,6 +15,7 @@ interface PacketControlsProps {
   scopeKind: PacketScopeKind;
   options: PacketOptions;
   onScopeKindChange: (scopeKind: PacketScopeKind) => void;
+  onEditScope: () => void;
   onOptionsChange: (options: PacketOptions) => void;
 }
 
@@ -32,8 +32,8 @@ export function PacketControls(props: PacketControlsProps): ReactNode {
         value={scopeKind}
         onChange={props.onScopeKindChange}
       />
-      {scopeKind === 'filter' && <FilterScopeEditor />}
-      {scopeKind === 'selection' && <SelectionScopeEditor />}
+      {scopeKind === 'filter' && <FilterScopeControls onEdit={props.onEditScope} />}
+      {scopeKind === 'selection' && <SelectionScopeControls onEdit={props.onEditScope} />}
       <SectionCard>
         <SwitchRow
           icon="gavel"

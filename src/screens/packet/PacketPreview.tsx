@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { MessageBanner } from '../../components/common/MessageBanner';
 import { SectionHeading } from '../../components/common/SectionHeading';
+import { PacketCover } from '../../components/packets/PacketCover';
 import { PACKET_TEXT } from '../../constants/packetText';
 import type { PacketOptions, PacketScope } from '../../domain/packet';
 import type { PacketRecords } from '../../services/packet/packetContents';
-import { PacketCover } from './PacketCover';
 import { PacketSectionList } from './PacketSectionList';
 
 interface PacketPreviewProps {

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { FooterNote } from '../../components/common/FooterNote';
@@ -8,13 +8,18 @@ import { RowDivider } from '../../components/common/RowDivider';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScrollColumn } from '../../components/common/ScrollColumn';
 import { VIRTUAL_LIST_PROPS } from '../../components/common/virtualListProps';
+import { SelectionDialog } from '../../components/dialogs/SelectionDialog';
+import { FlagFilterDialog } from '../../components/filters/FlagFilterDialog';
 import { FlagIdentity } from '../../components/flags/FlagIdentity';
 import { NoFlagsState } from '../../components/flags/NoFlagsState';
 import { ScoreBadge } from '../../components/flags/ScoreBadge';
+import { COMMON_TEXT } from '../../constants/commonText';
+import { FLAG_LIST_TEXT } from '../../constants/flagListText';
 import { PACKET_TEXT, describeRecordCounts } from '../../constants/packetText';
 import { sortFlags } from '../../domain/flagSort';
 import type { PacketOptions } from '../../domain/packet';
 import type { ScoredFlag } from '../../domain/scoredFlag';
+import { usePacketScope } from '../../hooks/usePacketScope';
 import { useRegister } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectPacketRecords, selectScopedFlags } from '../../services/packet/packetContents';
@@ -22,7 +27,6 @@ import { layoutStyles } from '../../theme/layoutStyles';
 import { SPACING } from '../../theme/tokens';
 import { PacketControls } from './PacketControls';
 import { PacketPreview } from './PacketPreview';
-import { usePacketScope } from './usePacketScope';
 
 const DEFAULT_OPTIONS: PacketOptions = { includesLog: true, includesNotice: true };
 
@@ -40,6 +44,7 @@ function renderFlagRow({ item: { flag, score } }: { item: ScoredFlag }): ReactEl
 export function PacketScreen({ navigation, route }: ScreenProps<'Packet'>): ReactNode {
   const [scopeKind, setScopeKind] = useState(route.params?.scopeKind ?? 'all');
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const [isEditingScope, setIsEditingScope] = useState(false);
   const register = useRegister((state) => state);
   const scope = usePacketScope(scopeKind);
   const scoredFlags = useMemo(
@@ -59,6 +64,11 @@ export function PacketScreen({ navigation, route }: ScreenProps<'Packet'>): Reac
         </ScrollColumn>
       </ScreenLayout>
     );
+  }
+
+  function editScope(): void {
+    Keyboard.dismiss();
+    setIsEditingScope(true);
   }
 
   const isScopeEmpty = scoredFlags.length === 0;
@@ -94,12 +104,26 @@ export function PacketScreen({ navigation, route }: ScreenProps<'Packet'>): Reac
               scopeKind={scopeKind}
               options={options}
               onScopeKindChange={setScopeKind}
+              onEditScope={editScope}
               onOptionsChange={setOptions}
             />
             <PacketPreview scope={scope} options={options} records={records} />
           </View>
         }
       />
+      {isEditingScope && scopeKind === 'filter' && (
+        <FlagFilterDialog onClose={() => setIsEditingScope(false)} />
+      )}
+      {isEditingScope && scopeKind === 'selection' && (
+        <SelectionDialog
+          confirmLabel={COMMON_TEXT.done}
+          getStatus={(count) => ({
+            text: FLAG_LIST_TEXT.formatSelectedCount(count),
+            canConfirm: true,
+          })}
+          onClose={() => setIsEditingScope(false)}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
+import { FileCard } from '../../components/common/FileCard';
 import { MessageBanner } from '../../components/common/MessageBanner';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScrollColumn } from '../../components/common/ScrollColumn';
 import { SectionCard } from '../../components/common/SectionCard';
 import { TypedConfirmationDialog } from '../../components/dialogs/TypedConfirmationDialog';
+import { RecordCounts } from '../../components/packets/RecordCounts';
 import { RESTORE_TEXT, describeLostRecords } from '../../constants/restoreText';
 import { countMissingRecords, hasRecords } from '../../domain/packet';
 import type { JsonPacket } from '../../domain/packet';
@@ -16,8 +18,6 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useRegister } from '../../hooks/useStores';
 import { restorePacket } from '../../services/packet/restorePacket';
 import { formatTimestampDate } from '../../utils/format';
-import { PacketFileCard } from '../packet/PacketFileCard';
-import { RecordCounts } from '../packet/RecordCounts';
 
 interface RestoreReviewProps {
   packet: JsonPacket;
@@ -66,7 +66,7 @@ export function RestoreReview(props: RestoreReviewProps): ReactNode {
       }
     >
       <ScrollColumn>
-        <PacketFileCard
+        <FileCard
           icon="code-json"
           {...fileDetails}
           action={restoration.isPending ? undefined : changeAction}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyState } from '../../components/common/EmptyState';
+import { FileCard } from '../../components/common/FileCard';
 import { FooterNote } from '../../components/common/FooterNote';
 import { ProgressState } from '../../components/common/ProgressState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -14,7 +15,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { pickPacket } from '../../services/packet/restorePacket';
 import type { PickedPacket } from '../../services/packet/restorePacket';
 import { formatByteCount } from '../../utils/format';
-import { PacketFileCard } from '../packet/PacketFileCard';
 import { RestoreReview } from './RestoreReview';
 
 function RestoreLayout(props: { footer?: ReactNode; children: ReactNode }): ReactNode {
@@ -78,7 +78,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
           </>
         }
       >
-        <PacketFileCard icon="file-alert-outline" {...fileDetails} />
+        <FileCard icon="file-alert-outline" {...fileDetails} />
         <EmptyState
           icon="flag-outline"
           badgeIcon="exclamation-thick"

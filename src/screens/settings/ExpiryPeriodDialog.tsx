@@ -46,7 +46,7 @@ export function ExpiryPeriodDialog(props: ExpiryPeriodDialogProps): ReactNode {
         title={FORM_TEXT.discardTitle}
         dismissLabel={FORM_TEXT.keepEditing}
         onDismiss={() => setIsConfirmingDiscard(false)}
-        confirmAction={{ label: FORM_TEXT.discard, variant: 'danger', onPress: props.onDismiss }}
+        primaryButton={{ label: FORM_TEXT.discard, variant: 'danger', onPress: props.onDismiss }}
       >
         <AppText color="textSecondary">{FORM_TEXT.discardMessage}</AppText>
       </DialogFrame>
@@ -56,7 +56,7 @@ export function ExpiryPeriodDialog(props: ExpiryPeriodDialogProps): ReactNode {
     <DialogFrame
       title={EXPIRY_PERIOD_TEXT.title}
       onDismiss={requestDismiss}
-      confirmAction={{
+      primaryButton={{
         label: EXPIRY_PERIOD_TEXT.save,
         onPress: form.submit,
         isPending: form.isSaving,

@@ -10,7 +10,7 @@ export interface PacketRecords extends RegisterRecords {
   outsideDependencyCount: number;
 }
 
-/** Returns the flags in `scope`, in entry order. */
+/** Returns the flags in `scope`, in key order. */
 export function selectScopedFlags(state: RegisterState, scope: PacketScope): ScoredFlag[] {
   const scoredFlags = selectScoredFlags(state);
   if (scope.kind === 'all') return scoredFlags;

@@ -1,3 +1,4 @@
+import { sortFlagsByKey } from '../../domain/flagSort';
 import { MAX_PACKET_BYTE_COUNT } from '../../domain/packet';
 import { parsePacket } from '../../domain/parsePacket';
 import type { PacketCheck } from '../../domain/parsePacket';
@@ -24,7 +25,7 @@ export async function restorePacket(
   { repository, stores, enqueueWrite }: ServiceContext,
   { flags, dependencies, branchTests, decisions }: RegisterRecords,
 ): Promise<void> {
-  const records = { flags, dependencies, branchTests, decisions };
+  const records = { flags: sortFlagsByKey(flags), dependencies, branchTests, decisions };
   await enqueueWrite(async () => {
     await repository.replaceRecords(records);
     stores.register.setState(records);

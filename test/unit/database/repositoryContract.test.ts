@@ -13,7 +13,7 @@ import { EMPTY_REGISTER } from '../../../src/domain/registerChange';
 import { createInMemoryRepository } from '../../fakes/inMemoryRepository';
 
 const REGISTER = {
-  flags: [createFlag('flag.b', { tags: ['web'] }), createFlag('flag.a'), createFlag('flag.c')],
+  flags: [createFlag('flag.a'), createFlag('flag.b', { tags: ['web'] }), createFlag('flag.c')],
   dependencies: [createDependency('flag.a', 'flag.b'), createDependency('flag.b', 'flag.c')],
   branchTests: [createBranchTest('flag.b', 'on'), createBranchTest('flag.a', 'on')],
   decisions: [createDecision('2', 'flag.b'), createDecision('1', 'flag.a')],
@@ -45,18 +45,18 @@ describe.each([
     expect(await (await openRepository()).readRegister()).toEqual(EMPTY_REGISTER);
   });
 
-  test('reads back every record in entry order', async () => {
+  test('reads back every record, with decisions in entry order', async () => {
     expect(await repository.readRegister()).toEqual(REGISTER);
   });
 
-  test('updates a flag in its position and keeps what refers to it', async () => {
-    const renamedFlag = createFlag('flag.renamed', { id: 'flag.b', rolloutPercent: 40 });
+  test('moves a renamed flag to its key’s position and keeps what refers to it', async () => {
+    const renamedFlag = createFlag('a.renamed', { id: 'flag.b', rolloutPercent: 40 });
 
     await repository.writeChange({ flags: [renamedFlag] });
 
     expect(await repository.readRegister()).toEqual({
       ...REGISTER,
-      flags: [renamedFlag, ...REGISTER.flags.slice(1)],
+      flags: [renamedFlag, REGISTER.flags[0], REGISTER.flags[2]],
     });
   });
 

@@ -66,7 +66,7 @@ test.each([
 
 test.each([
   'flag.a Kill switch 95 Stale',
-  'State Fully on Current value On · 100% Permanent state Undecided Cleanup Undecided',
+  'State Fully on Cleanup Undecided Current value On · 100% Permanent state Undecided',
   'Next step Decide its permanent state.',
   'Score 365 days old +40 Expired 275 days ago +20 Rollout is at 100% +15',
   'Kill-switch note Turn off on timeouts.',

@@ -12,6 +12,7 @@ import { openSqlJsConnection } from '../../../dev/scripts/sqlJsConnection';
 import { openSqliteRepository } from '../../../src/database/sqliteRepository';
 import { MAX_PACKET_BYTE_COUNT } from '../../../src/domain/packet';
 import { parsePacket } from '../../../src/domain/parsePacket';
+import { EMPTY_REGISTER, applyRegisterChange } from '../../../src/domain/registerChange';
 import { exportPacket } from '../../../src/services/packet/exportPacket';
 import { pickPacket, restorePacket } from '../../../src/services/packet/restorePacket';
 import { serializePacketJson } from '../../../src/services/packet/serializePacketJson';
@@ -49,6 +50,10 @@ async function restoreAndExport(text: string) {
   return JSON.parse([...device.cachedFiles.values()][0] as string);
 }
 
+function exportStoredRecords(records) {
+  return createPacketJson(applyRegisterChange(EMPTY_REGISTER, records));
+}
+
 async function expectRoundTrip(text: string) {
   const expectedPacket = { ...JSON.parse(text), exportedAt: expect.any(String) };
   expect(await restoreAndExport(text)).toEqual(expectedPacket);
@@ -69,14 +74,14 @@ describe('export, restore and export again is equal but for exportedAt', () => {
         const records = generateRecords(flagCount, REFERENCE_DATE, seed);
         records.flags.push(createFlag('any.text', { name: text, team: text, tags: [`#${text}`] }));
         records.decisions.push(createDecision('any', null, { rationale: `#${text}` }));
-        await expectRoundTrip(createPacketJson(records));
+        await expectRoundTrip(exportStoredRecords(records));
       }),
     );
   });
 
   test.each([
     ['the version 1 fixture', JSON.stringify(packetVersion1)],
-    ['the sample dataset', createPacketJson(createSampleRecords(REFERENCE_DATE))],
+    ['the sample dataset', exportStoredRecords(createSampleRecords(REFERENCE_DATE))],
     ['every field at its limit', createPacketJson(createLongestRecords(REFERENCE_DATE))],
     ['an empty register', createPacketJson({})],
   ])('for %s', (_name, text) => expectRoundTrip(text));

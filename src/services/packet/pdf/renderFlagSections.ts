@@ -1,21 +1,18 @@
 import { COMMON_TEXT } from '../../../constants/commonText';
 import {
   describeDependencyWarning,
-  describeOwner,
   describeRecommendedAction,
   describeScorePart,
 } from '../../../constants/flagDescriptions';
 import { FLAG_DETAIL_TEXT } from '../../../constants/flagDetailText';
 import { FLAG_FIELD_LABELS } from '../../../constants/flagEditorText';
+import { listFlagFields } from '../../../constants/flagFields';
 import {
   BRANCH_PATH_LABELS,
   BRANCH_TEST_STATUS_LABELS,
   CLEANUP_STATE_LABELS,
-  CURRENT_VALUE_LABELS,
-  ENVIRONMENT_LABELS,
   LIFECYCLE_LABELS,
   LINK_RELATION_LABELS,
-  PERMANENT_STATE_LABELS,
 } from '../../../constants/labels';
 import { PACKET_SECTION_LABELS } from '../../../constants/packetText';
 import { PDF_TEXT } from '../../../constants/pdfText';
@@ -34,7 +31,7 @@ import {
   selectRecommendedAction,
 } from '../../../store/registerSelectors';
 import type { RegisterState } from '../../../store/registerStore';
-import { formatCalendarDate, formatTimestampDate } from '../../../utils/format';
+import { formatCalendarDate } from '../../../utils/format';
 import {
   escapeHtml,
   renderKey,
@@ -63,27 +60,16 @@ function renderHeader({ flag, score }: ScoredFlag, isPermanent: boolean): string
   return `<header><div><h3>${renderKey(flag.key)}</h3>${name}</div>${killSwitch}${kept}${renderScoreBadge(score)}</header>`;
 }
 
-function renderFields({ flag, isExpired }: ScoredFlag, isPermanent: boolean): string {
-  const { notSet } = FLAG_DETAIL_TEXT;
+function renderFields(scoredFlag: ScoredFlag, isPermanent: boolean): string {
+  const { flag } = scoredFlag;
   const cleanupState = CLEANUP_STATE_LABELS[getCleanupState(flag, isPermanent)];
   const cleanupDate = flag.cleanedUpAt ? ` · ${formatCalendarDate(flag.cleanedUpAt)}` : '';
   const fields = [
     renderField(PDF_TEXT.state, LIFECYCLE_LABELS[flag.lifecycle]),
-    renderField(
-      FLAG_FIELD_LABELS.currentValue,
-      `${CURRENT_VALUE_LABELS[flag.currentValue]} · ${flag.rolloutPercent}%`,
-    ),
-    renderField(FLAG_FIELD_LABELS.permanentState, PERMANENT_STATE_LABELS[flag.permanentState]),
     renderField(PDF_TEXT.cleanup, cleanupState + cleanupDate),
-    renderField(FLAG_FIELD_LABELS.environment, ENVIRONMENT_LABELS[flag.environment]),
-    renderField(FLAG_FIELD_LABELS.ownerName, renderUserText(describeOwner(flag))),
-    renderField(FLAG_FIELD_LABELS.team, flag.team ? renderUserText(flag.team) : notSet),
-    renderField(FLAG_FIELD_LABELS.createdAt, formatCalendarDate(flag.createdAt)),
-    renderField(
-      isExpired ? FLAG_DETAIL_TEXT.expired : FLAG_FIELD_LABELS.expiresAt,
-      flag.expiresAt ? formatCalendarDate(flag.expiresAt) : notSet,
+    ...listFlagFields(scoredFlag).map(({ label, value }) =>
+      renderField(label, renderUserText(value)),
     ),
-    renderField(FLAG_DETAIL_TEXT.updated, formatTimestampDate(flag.updatedAt)),
   ];
   return `<dl>${fields.join('')}</dl>`;
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
 import { RECORD_COUNT_LABELS } from '../../constants/packetText';
 import type { RegisterRecords } from '../../domain/records';
 import { SPACING } from '../../theme/tokens';
 import type { PaletteColor } from '../../theme/tokens';
 import { formatNumber } from '../../utils/format';
+import { AppText } from '../common/AppText';
 
 /** Pairs wrap together, so four counts become two rows of two. */
 const COLLECTION_PAIRS = [

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import type { PacketScope } from '../../domain/packet';
-import { useFlagList, useSelection } from '../../hooks/useStores';
+import type { PacketScope } from '../domain/packet';
+import { useFlagList, useSelection } from './useStores';
 
 /** Completes `kind` with the Flag list's filter or the selection. */
 export function usePacketScope(kind: PacketScope['kind']): PacketScope {

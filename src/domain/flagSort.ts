@@ -18,8 +18,13 @@ const RANK_FUNCTIONS: Record<Exclude<FlagSortOrder, 'key'>, (scoredFlag: ScoredF
 
 /** Returns `items` itself if it is in order already, as the register's flags are. */
 function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
-  const keys = items.map(getKey);
-  const isSorted = keys.every((key, index) => key >= (keys[index - 1] ?? ''));
+  let previousKey = '';
+  const isSorted = items.every((item) => {
+    const key = getKey(item);
+    const isInOrder = key >= previousKey;
+    previousKey = key;
+    return isInOrder;
+  });
   return isSorted
     ? items
     : items.slice().sort((first, second) => (getKey(first) < getKey(second) ? -1 : 1));

@@ -1,5 +1,4 @@
 import type { Flag } from './records';
-import { isPartialRollout } from './rollout';
 
 export const STALE_SCORE_WEIGHTS = {
   age: 40,
@@ -47,9 +46,12 @@ export function calculateStaleScoreParts(input: StaleScoreInput): StaleScorePart
   if (flag.lifecycle === 'removed') return REMOVED_FLAG_PARTS;
   const weights = STALE_SCORE_WEIGHTS;
   return {
-    age: Math.round(Math.min(ageDays / FULL_WEIGHT_AGE_DAYS, 1) * weights.age),
+    age:
+      ageDays < FULL_WEIGHT_AGE_DAYS
+        ? Math.round((ageDays / FULL_WEIGHT_AGE_DAYS) * weights.age)
+        : weights.age,
     expired: isExpired ? weights.expired : 0,
-    extremeRollout: isPartialRollout(flag.rolloutPercent) ? 0 : weights.extremeRollout,
+    extremeRollout: flag.currentValue === 'partial' ? 0 : weights.extremeRollout,
     undecided: flag.permanentState === 'undecided' ? weights.undecided : 0,
     untested: passingPathCount < 2 ? weights.untested : 0,
     unowned: flag.ownerName === '' ? weights.unowned : 0,

@@ -88,6 +88,17 @@ export function useValidatedForm<Values extends FormikValues>(
     else await formik.submitForm();
   }, options.failureMessage);
 
+  // A handler keeps its identity, so a keystroke re-renders only the field that it changes.
+  const [changeHandlers] = useState(
+    () =>
+      Object.fromEntries(
+        Object.keys(options.initialValues).map((field) => [
+          field,
+          (value: unknown) => void formik.setFieldValue(field, value),
+        ]),
+      ) as Record<keyof Values, (value: unknown) => void>,
+  );
+
   const getError = (field: keyof Values): string | undefined =>
     formik.errors[field] as string | undefined;
 
@@ -98,7 +109,7 @@ export function useValidatedForm<Values extends FormikValues>(
     getError,
     bindField: (field) => ({
       value: formik.values[field],
-      onChange: (value) => void formik.setFieldValue(String(field), value),
+      onChange: changeHandlers[field],
       error: getError(field),
     }),
     submit: submission.run,

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 
 import type { IconName } from '../../theme/appearance';
@@ -12,7 +13,11 @@ interface AppIconProps {
 }
 
 /** Always decorative: the control or text beside it carries the label. */
-export function AppIcon({ name, size = 20, color = 'primary' }: AppIconProps): ReactNode {
+export const AppIcon = memo(function AppIcon({
+  name,
+  size = 20,
+  color = 'primary',
+}: AppIconProps): ReactNode {
   const { colors } = useAppTheme();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import type { TextProps } from 'react-native';
 
 import { COMPACT_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
 import type { PaletteColor, TextVariant } from '../../theme/tokens';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { createThemedStyles } from '../../theme/useAppTheme';
 
 const MAX_FONT_SCALE = 2;
 
@@ -22,12 +22,22 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors } = useAppTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_STYLES);
+
+const useColorStyles = createThemedStyles(
+  (colors) =>
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
+      PaletteColor,
+      { color: string }
+    >,
+);

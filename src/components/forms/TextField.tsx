@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
@@ -29,7 +30,7 @@ interface TextFieldProps extends FieldMessageProps, InputOptions {
 }
 
 /** An outlined input with a floating label. */
-export function TextField(props: TextFieldProps): ReactNode {
+export const TextField = memo(function TextField(props: TextFieldProps): ReactNode {
   const { label, hint, error, actions, onChange, isMonospace, ...inputProps } = props;
   return (
     <FieldFrame hint={hint} error={error} actions={actions}>
@@ -46,7 +47,7 @@ export function TextField(props: TextFieldProps): ReactNode {
       />
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: { fontSize: 15 },

@@ -20,7 +20,7 @@ export function IdentityFields({ form }: { form: ValidatedForm<FlagFormValues> }
         label={FLAG_FIELD_LABELS.key}
         {...form.bindField('key')}
         hint={FLAG_EDITOR_TEXT.keyHint}
-        actions={canLowerCase ? [lowerCaseAction] : []}
+        actions={canLowerCase ? [lowerCaseAction] : undefined}
         autoCapitalize="none"
         autoCorrect={false}
         isMonospace

@@ -76,11 +76,8 @@ export const FlagRow = memo(function FlagRow(props: FlagRowProps): ReactNode {
           onLongPress={isSelecting || isRevealed ? undefined : () => onStartSelecting([flag.id])}
           style={[styles.card, isSelected && styles.selectedCard]}
         >
-          <FlagRowContent
-            scoredFlag={scoredFlag}
-            showsExpiry={showsExpiry}
-            leading={isSelecting && <SelectionMark isSelected={isSelected} />}
-          />
+          {isSelecting && <SelectionMark isSelected={isSelected} />}
+          <FlagRowContent {...scoredFlag} showsExpiry={showsExpiry} />
         </TouchTarget>
       )}
     />
@@ -89,7 +86,9 @@ export const FlagRow = memo(function FlagRow(props: FlagRowProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    gap: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,

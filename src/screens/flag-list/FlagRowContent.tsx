@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
@@ -13,24 +14,15 @@ import { layoutStyles } from '../../theme/layoutStyles';
 import { SMALL_WINDOW, SPACING } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 
-interface FlagRowContentProps {
-  scoredFlag: ScoredFlag;
-  showsExpiry: boolean;
-  /** Shown before the key. */
-  leading: ReactNode;
-}
-
-export function FlagRowContent({
-  scoredFlag,
+export const FlagRowContent = memo(function FlagRowContent({
   showsExpiry,
-  leading,
-}: FlagRowContentProps): ReactNode {
+  ...scoredFlag
+}: ScoredFlag & { showsExpiry: boolean }): ReactNode {
   const { flag, score, ageDays, isExpired } = scoredFlag;
   const hasRoomForMeter = useWindowDimensions().width >= SMALL_WINDOW.width;
   return (
-    <>
+    <View style={styles.content}>
       <View style={layoutStyles.row}>
-        {leading}
         <View style={layoutStyles.fill}>
           <View style={styles.line}>
             <AppText variant="key" style={layoutStyles.shrink}>
@@ -78,11 +70,12 @@ export function FlagRowContent({
           </AppText>
         </View>
       </View>
-    </>
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  content: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   ownerAfterName: { flexShrink: 0, maxWidth: '60%' },
   rollout: { minWidth: 36 },

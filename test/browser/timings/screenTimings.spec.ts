@@ -1,5 +1,5 @@
 /** Times the screens in the exported preview with 5,000 flags. It reports, and never fails on a time. */
-import { test } from '@playwright/test';
+import { chromium, test } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
 import { generateCsv } from '../../../dev/benchmarks/generateCsv';
@@ -138,13 +138,20 @@ async function timeImport(page: Page, { timeAction, timePress }: Recorder) {
   await timePress('Import 5,000 rows, with progress', 'View flags', 'Import valid rows');
 }
 
-test('screen timings', async ({ page }) => {
+test('screen timings', async ({ baseURL, viewport, launchOptions }, testInfo) => {
   test.setTimeout(600_000);
+  // The default context is incognito, where the database is not a file and no code is cached.
+  const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+    ...launchOptions,
+    baseURL,
+    viewport,
+  });
+  const page = await context.newPage();
   const recorder = createRecorder(page);
   await page.goto('/?dataset=standard');
   await findControl(page, 'Settings').waitFor();
 
-  const session = await page.context().newCDPSession(page);
+  const session = await context.newCDPSession(page);
   for (let round = 0; round < ROUND_COUNT; round += 1) {
     await timeLaunch(page, recorder);
     await timeFlagScreens(page, recorder, round);
@@ -153,6 +160,7 @@ test('screen timings', async ({ page }) => {
   await session.send('HeapProfiler.collectGarbage');
   const { usedSize } = await session.send('Runtime.getHeapUsage');
   await timeImport(page, recorder);
+  await context.close();
 
   console.table(
     Array.from(recorder.samples, ([action, samples]) => ({

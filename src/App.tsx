@@ -8,7 +8,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { ToastHost } from './components/common/ToastHost';
-import { ServiceContextProvider } from './hooks/useServiceContext';
+import { ServiceReactContext } from './hooks/useServiceContext';
 import { useStartup } from './hooks/useStartup';
 import { useRegister } from './hooks/useStores';
 import { useTodayRefresh } from './hooks/useTodayRefresh';
@@ -60,9 +60,9 @@ export function App({ platform }: { platform: PlatformAdapters }): ReactNode {
           )}
           {startup.status === 'ready' && (
             <RenderErrorBoundary onError={platform.logError}>
-              <ServiceContextProvider value={startup.context}>
+              <ServiceReactContext value={startup.context}>
                 <RegisterScreens />
-              </ServiceContextProvider>
+              </ServiceReactContext>
             </RenderErrorBoundary>
           )}
         </PaperProvider>

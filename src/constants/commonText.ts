@@ -2,7 +2,6 @@ export const COMMON_TEXT = {
   appName: 'FlagDocket',
   back: 'Back',
   cancel: 'Cancel',
-  close: 'Close',
   done: 'Done',
   retry: 'Retry',
   dismiss: 'Dismiss',

@@ -58,7 +58,7 @@ export const CHANGE_STATE_TEXT = {
   optionalRationaleHint: 'If you give one, it is saved in the log as a decision.',
   cleanupRationaleHint: 'Saved in the log as a “Cleanup done” decision.',
   restoreEffect: 'Makes it editable again. Removing it takes a new decision.',
-  clearsPermanentState: 'Its permanent state goes back to Undecided.',
+  cancellationEffect: 'Sets its permanent state back to Undecided.',
   effects: {
     proposed: '',
     rolling_out: 'Needs a rollout from 1% to 99%.',

@@ -1,6 +1,6 @@
 /** Sentences about a flag, shared by the screens and the PDF. */
+import { getSurvivingPath, isServingDeletedPath } from '../domain/cleanupState';
 import type { DependencyWarning } from '../domain/dependencyWarnings';
-import { getSurvivingPath, isServingDeletedPath } from '../domain/recommendedAction';
 import type { RecommendedAction } from '../domain/recommendedAction';
 import type { Flag } from '../domain/records';
 import type { ScoredFlag } from '../domain/scoredFlag';

@@ -10,6 +10,7 @@ import type {
   ImportQuestion,
   RowProblem,
 } from '../services/csv-import/importTypes';
+import { UNICODE_DASH_PATTERN } from '../services/csv-import/normalizeTypography';
 import {
   formatByteCount,
   formatCalendarDate,
@@ -99,8 +100,8 @@ function describeCell(field: FlagField, text: string): string {
 }
 
 /** Names a character that looks like a permitted one, or cannot be seen at all. */
-function describeLookalike(key: string): string {
-  if (/[\u2010-\u2015\u2212]/.test(key)) return ' It has a typographic dash; retype it as -.';
+function describeConfusableCharacter(key: string): string {
+  if (key.match(UNICODE_DASH_PATTERN)) return ' It has a typographic dash; retype it as -.';
   return /[\u00ad\u200b-\u200f\u2060\ufeff]/.test(key) ? ' It has an invisible character.' : '';
 }
 
@@ -113,7 +114,7 @@ function describeViolation(violation: ValidationError, input: FlagInput): string
     case 'key_has_capitals':
       return `${describeCell('key', input.key)} has capital letters.`;
     case 'key_malformed':
-      return `${describeCell('key', input.key)} isn’t valid. ${message}${describeLookalike(input.key)}`;
+      return `${describeCell('key', input.key)} isn’t valid. ${message}${describeConfusableCharacter(input.key)}`;
     case 'rollout_mismatch':
       return `${message} This row has ${input.rolloutPercent}%.`;
     case 'date_in_future':

@@ -96,6 +96,10 @@ export function describeReadingNotes(preview: ImportPreview): string {
   if (dateReading && corrections.dateOrder === null) {
     notes.push(describeDateReading(dateReading.example, dateReading.order));
   }
+  if (preview.shortYearExample) {
+    const { text, date } = preview.shortYearExample;
+    notes.push(IMPORT_PREVIEW_TEXT.formatShortYear(text, formatCalendarDate(date)));
+  }
   if (rowCounts.update > 0) notes.push(IMPORT_PREVIEW_TEXT.blankCellsNote);
   return notes.join(' ');
 }

@@ -106,6 +106,7 @@ export const IMPORT_PREVIEW_TEXT = {
   lowerCaseApplied: 'Keys are lower case. Unnamed flags keep the original as their name.',
   addNote: 'Add note',
   editNote: 'Edit note',
+  removeNote: 'Remove note',
   useNote: 'Use note',
   noteTitle: 'One note for all',
   noteMessage: 'Every kill switch in this file that has no note gets this one.',
@@ -120,6 +121,8 @@ export const IMPORT_PREVIEW_TEXT = {
   formatKeyColumn: (columnName: string): string => `Keys come from ${columnName}.`,
   formatIgnoredColumns: (count: number, names: string): string =>
     `Ignored ${count === 1 ? 'column' : 'columns'}: ${names}.`,
+  formatShortYear: (text: string, date: string): string =>
+    `The last number of a date is read as its year: ${text} is ${date}.`,
   formatTitleRows: (count: number, headerRowNumber: number): string =>
     `The header is row ${headerRowNumber}. ${formatCount(count, 'row above it is', 'rows above it are')} skipped.`,
   formatOutcome: (validCount: number, errorCount: number): string => {

@@ -38,11 +38,6 @@ export function addOneYear(date: CalendarDate): CalendarDate {
   return result.toISOString().slice(0, 10);
 }
 
-/** Negative when `endDate` is before `startDate`. */
-export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return toDayNumber(endDate) - toDayNumber(startDate);
-}
-
 /** The day on which `instant` falls in the device's time zone. */
 export function toLocalCalendarDate(instant: Date): CalendarDate {
   return createCalendarDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());

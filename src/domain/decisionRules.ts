@@ -2,7 +2,7 @@ import type { CalendarDate } from './calendarDate';
 import { validateExpiry } from './flagRules';
 import { deriveLifecycle, validateFlagIsActive } from './lifecycle';
 import type { Decision, Flag, PermanentState } from './records';
-import { deriveCurrentValue, validateRolloutPercent } from './rollout';
+import { applyRollout, validateRolloutPercent } from './rollout';
 import { MAX_NOTE_LENGTH, validateLength } from './text';
 import type { ValidationError } from './validationError';
 
@@ -89,7 +89,7 @@ function applyDecisionEffect(flag: Flag, input: DecisionInput): Flag {
   const { rolloutPercent, permanentState, expiresAt } = input;
   switch (input.type) {
     case 'rollout_change':
-      return { ...flag, rolloutPercent, currentValue: deriveCurrentValue(rolloutPercent) };
+      return applyRollout(flag, rolloutPercent);
     case 'extend_expiry':
       return { ...flag, expiresAt };
     case 'keep_permanent':

@@ -10,7 +10,7 @@ const KEY_PATTERN = /^[a-z0-9_.-]{2,64}$/;
 const MAX_NAME_LENGTH = 120;
 const MAX_LABEL_LENGTH = 80;
 const MAX_TAG_COUNT = 50;
-export const MIN_KILL_SWITCH_NOTE_LENGTH = 10;
+const MIN_KILL_SWITCH_NOTE_LENGTH = 10;
 
 export function createDefaultFlagInput(
   createdAt: CalendarDate,

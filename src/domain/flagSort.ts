@@ -39,9 +39,7 @@ function sortByRank<Item>(items: Item[], getRank: (item: Item) => number): Item[
   const packedRanks = new Float64Array(itemCount);
   items.forEach((item, index) => (packedRanks[index] = getRank(item) * itemCount + index));
   packedRanks.sort();
-  return items.map(
-    (_item, position) => items[(packedRanks[position] as number) % itemCount] as Item,
-  );
+  return items.map((_item, index) => items[(packedRanks[index] as number) % itemCount] as Item);
 }
 
 export function sortFlagsByKey(flags: Flag[]): Flag[] {

@@ -15,6 +15,8 @@ export type PacketScope =
   | { kind: 'filter'; filter: FlagFilter }
   | { kind: 'selection'; flagIds: string[] };
 
+export type PacketScopeKind = PacketScope['kind'];
+
 export interface PacketOptions {
   includesLog: boolean;
   /** Applies to the PDF only. */

@@ -12,7 +12,7 @@ export interface Plate {
 }
 
 /** In order of relevance. */
-export const PLATE_MATCH_FIELDS = ['title', 'topic', 'text'] as const;
+const PLATE_MATCH_FIELDS = ['title', 'topic', 'text'] as const;
 export type PlateMatchField = (typeof PLATE_MATCH_FIELDS)[number];
 
 export interface PlateMatch {

@@ -1,5 +1,5 @@
 import { isActiveFlag } from './lifecycle';
-import type { BranchPath, BranchTest, Flag } from './records';
+import type { BranchTest } from './records';
 import { isExpiringSoon } from './scoredFlag';
 import type { ScoredFlag } from './scoredFlag';
 
@@ -32,16 +32,4 @@ export function getRecommendedAction(
     ({ path, status }) => path === 'on' && status === 'passing',
   );
   return isOnPathPassing ? 'test_off_path' : 'test_on_path';
-}
-
-/** Returns whether cleanup would keep the path that users are not getting now. */
-export function isServingDeletedPath(flag: Flag): boolean {
-  return flag.currentValue !== getSurvivingPath(flag);
-}
-
-/** The code path that stays after cleanup. For `remove_flag` it is the one that runs now. */
-export function getSurvivingPath({ permanentState, rolloutPercent }: Flag): BranchPath {
-  if (permanentState === 'keep_on') return 'on';
-  if (permanentState === 'keep_off') return 'off';
-  return rolloutPercent === 100 ? 'on' : 'off';
 }

@@ -2,7 +2,8 @@ import type { CalendarDate } from './calendarDate';
 
 export const ENVIRONMENTS = ['dev', 'staging', 'prod'] as const;
 export const CURRENT_VALUES = ['off', 'partial', 'on'] as const;
-export const PERMANENT_STATES = ['undecided', 'keep_on', 'keep_off', 'remove_flag'] as const;
+export const DECIDED_PERMANENT_STATES = ['keep_on', 'keep_off', 'remove_flag'] as const;
+export const PERMANENT_STATES = ['undecided', ...DECIDED_PERMANENT_STATES] as const;
 export const LIFECYCLE_STATES = [
   'proposed',
   'rolling_out',

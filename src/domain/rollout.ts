@@ -1,4 +1,4 @@
-import type { CurrentValue } from './records';
+import type { CurrentValue, Flag } from './records';
 import type { ValidationError } from './validationError';
 
 export function isPartialRollout(rolloutPercent: number): boolean {
@@ -8,6 +8,10 @@ export function isPartialRollout(rolloutPercent: number): boolean {
 export function deriveCurrentValue(rolloutPercent: number): CurrentValue {
   if (rolloutPercent === 0) return 'off';
   return rolloutPercent === 100 ? 'on' : 'partial';
+}
+
+export function applyRollout(flag: Flag, rolloutPercent: number): Flag {
+  return { ...flag, rolloutPercent, currentValue: deriveCurrentValue(rolloutPercent) };
 }
 
 /** Returns `null` for `partial`, which allows any of 1–99. */

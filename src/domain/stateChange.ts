@@ -2,7 +2,7 @@ import type { CalendarDate } from './calendarDate';
 import { validateDecidedPermanentState, validateRationale } from './decisionRules';
 import { deriveLifecycle, validateFlagIsActive } from './lifecycle';
 import type { DeciderRole, DecisionType, Flag, Lifecycle, PermanentState } from './records';
-import { deriveCurrentValue, isPartialRollout } from './rollout';
+import { applyRollout, isPartialRollout } from './rollout';
 import type { ValidationError } from './validationError';
 
 /** A move to `target`. A non-blank `rationale` is logged as a decision. */
@@ -54,8 +54,13 @@ export function validateStateChange(flag: Flag, input: StateChangeInput): Valida
   return errors;
 }
 
-function setRollout(flag: Flag, rolloutPercent: number): Flag {
-  return { ...flag, rolloutPercent, currentValue: deriveCurrentValue(rolloutPercent) };
+/**
+ * Returns whether moving to `target` only takes `flag` back out of cleanup. That clears its permanent
+ * state, which would otherwise derive `cleanup_pending` again. A move that flips the flag keeps it.
+ */
+export function isCleanupCancellation(flag: Flag, target: Lifecycle): boolean {
+  const servedState = flag.currentValue === 'on' ? 'fully_on' : 'fully_off';
+  return flag.lifecycle === 'cleanup_pending' && target === servedState;
 }
 
 function applyTargetFields(flag: Flag, input: StateChangeInput, today: CalendarDate): Flag {
@@ -63,14 +68,12 @@ function applyTargetFields(flag: Flag, input: StateChangeInput, today: CalendarD
     case 'proposed':
       return flag;
     case 'rolling_out':
-      return setRollout(flag, input.rolloutPercent);
+      return applyRollout(flag, input.rolloutPercent);
     case 'fully_on':
-    case 'fully_off': {
-      // A decided permanent state would derive `cleanup_pending` again, so leaving it clears that.
-      const permanentState =
-        flag.lifecycle === 'cleanup_pending' ? 'undecided' : flag.permanentState;
-      return { ...setRollout(flag, input.target === 'fully_on' ? 100 : 0), permanentState };
-    }
+    case 'fully_off':
+      if (isCleanupCancellation(flag, input.target))
+        return { ...flag, permanentState: 'undecided' };
+      return applyRollout(flag, input.target === 'fully_on' ? 100 : 0);
     case 'cleanup_pending':
       return flag.lifecycle === 'removed'
         ? { ...flag, cleanedUpAt: null }
@@ -90,6 +93,7 @@ export function applyStateChange(flag: Flag, input: StateChangeInput, today: Cal
 export function getStateChangeDecisionType(before: Flag, after: Flag): DecisionType {
   if (after.lifecycle === 'removed') return 'cleanup_done';
   if (after.rolloutPercent !== before.rolloutPercent) return 'rollout_change';
-  const hasEnteredCleanup = after.lifecycle === 'cleanup_pending' && before.lifecycle !== 'removed';
-  return hasEnteredCleanup ? 'schedule_cleanup' : 'other';
+  const hasDecidedPermanentState =
+    before.permanentState === 'undecided' && after.permanentState !== 'undecided';
+  return hasDecidedPermanentState ? 'schedule_cleanup' : 'other';
 }

@@ -2,7 +2,7 @@ import type { ValidationError } from './validationError';
 
 export const MAX_NOTE_LENGTH = 2000;
 
-/** Counts code points, as SQLite's `length` does, so that an emoji is one character. */
+/** Counts code points, as SQLite's `length` does, and not UTF-16 code units. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }

@@ -14,7 +14,7 @@ export interface RetryableAction<Arguments extends unknown[]> {
 /** Matches SQLite's SQLITE_FULL text and the ENOSPC text of both platforms. */
 const STORAGE_FULL_PATTERN = /disk is full|no space left|enough space/i;
 
-function createFailureToast(error: unknown, failureMessage: string, onRetry: () => void): Toast {
+function createFailureToast(error: unknown, failureMessage: string, onRetry?: () => void): Toast {
   if (error instanceof RuleViolationError) {
     return { tone: 'error', message: describeValidationError(error.violation) };
   }
@@ -25,7 +25,7 @@ function createFailureToast(error: unknown, failureMessage: string, onRetry: () 
 
 /**
  * Runs `action` one call at a time, ignoring calls made meanwhile. A rejection shows a toast whose
- * Retry runs the latest `action` with the same arguments. The toast goes when the component does.
+ * Retry runs the latest `action` with the same arguments. Retry is withdrawn when the component unmounts.
  */
 export function useRetryableAction<Arguments extends unknown[] = []>(
   action: (...args: Arguments) => Promise<unknown>,
@@ -35,13 +35,20 @@ export function useRetryableAction<Arguments extends unknown[] = []>(
   const { showToast, dismissToast } = stores.toast.getState();
   const [isPending, setIsPending] = useState(false);
   const isRunningRef = useRef(false);
+  const isMountedRef = useRef(false);
   const failureToastRef = useRef<Toast | null>(null);
   const latestActionRef = useRef(action);
 
   useEffect(() => {
     latestActionRef.current = action;
   });
-  useEffect(() => () => dismissToast(failureToastRef.current), [dismissToast]);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      dismissToast(failureToastRef.current);
+    };
+  }, [dismissToast]);
 
   async function runAction(args: Arguments): Promise<void> {
     if (isRunningRef.current) return;
@@ -52,11 +59,8 @@ export function useRetryableAction<Arguments extends unknown[] = []>(
       await latestActionRef.current(...args);
     } catch (error) {
       platform.logError(error);
-      failureToastRef.current = createFailureToast(
-        error,
-        failureMessage,
-        () => void runAction(args),
-      );
+      const onRetry = isMountedRef.current ? () => void runAction(args) : undefined;
+      failureToastRef.current = createFailureToast(error, failureMessage, onRetry);
       showToast(failureToastRef.current);
     } finally {
       isRunningRef.current = false;

@@ -2,10 +2,10 @@ import { createContext, useContext } from 'react';
 
 import type { ServiceContext } from '../services/serviceContext';
 
-export const ServiceContextProvider = createContext<ServiceContext | null>(null);
+export const ServiceReactContext = createContext<ServiceContext | null>(null);
 
 export function useServiceContext(): ServiceContext {
-  const context = useContext(ServiceContextProvider);
-  if (!context) throw new Error('useServiceContext was called outside ServiceContextProvider');
+  const context = useContext(ServiceReactContext);
+  if (!context) throw new Error('useServiceContext was called outside ServiceReactContext');
   return context;
 }

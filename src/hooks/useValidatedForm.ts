@@ -1,7 +1,7 @@
 import { useFormik, yupToFormErrors } from 'formik';
 import type { FormikErrors, FormikValues } from 'formik';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useMemo, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import * as yup from 'yup';
 
 import { useRetryableAction } from './useRetryableAction';
@@ -29,7 +29,8 @@ export interface SubmissionState {
   isSaved: boolean;
 }
 
-export interface ValidatedForm<Values> extends SubmissionState {
+/** Each member keeps its identity until a value or an error changes. */
+export interface FormFields<Values> {
   values: Values;
   setValues: (changedValues: Partial<Values>) => void;
   /** Errors appear at the first submit and then follow each change. */
@@ -43,6 +44,8 @@ export interface ValidatedForm<Values> extends SubmissionState {
     error: string | undefined;
   };
 }
+
+export type ValidatedForm<Values> = FormFields<Values> & SubmissionState;
 
 async function validateValues<Values extends FormikValues>(
   values: Values,
@@ -64,6 +67,36 @@ async function validateValues<Values extends FormikValues>(
   }
 }
 
+function useFormFields<Values extends FormikValues>(
+  formik: ReturnType<typeof useFormik<Values>>,
+): FormFields<Values> {
+  const { values, errors, setValues, setFieldValue } = formik;
+  // A handler keeps its identity, so a keystroke re-renders only the field that it changes.
+  const [changeHandlers] = useState(
+    () =>
+      Object.fromEntries(
+        Object.keys(values).map((field) => [
+          field,
+          (value: unknown) => void setFieldValue(field, value),
+        ]),
+      ) as Record<keyof Values, (value: unknown) => void>,
+  );
+  return useMemo(() => {
+    const getError = (field: keyof Values): string | undefined =>
+      errors[field] as string | undefined;
+    return {
+      values,
+      setValues: (changedValues) => void setValues((current) => ({ ...current, ...changedValues })),
+      getError,
+      bindField: (field) => ({
+        value: values[field],
+        onChange: changeHandlers[field],
+        error: getError(field),
+      }),
+    };
+  }, [values, errors, setValues, changeHandlers]);
+}
+
 export function useValidatedForm<Values extends FormikValues>(
   options: ValidatedFormOptions<Values>,
 ): ValidatedForm<Values> {
@@ -83,35 +116,15 @@ export function useValidatedForm<Values extends FormikValues>(
   const submission = useRetryableAction(async () => {
     if (isSaved) return;
     Keyboard.dismiss();
-    const errors = await formik.validateForm();
-    if (Object.keys(errors).length > 0) setRejectedSubmitCount((count) => count + 1);
-    else await formik.submitForm();
+    const [firstError] = options.findErrors(formik.values);
+    await formik.submitForm();
+    if (!firstError) return;
+    AccessibilityInfo.announceForAccessibility(firstError.message);
+    setRejectedSubmitCount((count) => count + 1);
   }, options.failureMessage);
 
-  // A handler keeps its identity, so a keystroke re-renders only the field that it changes.
-  const [changeHandlers] = useState(
-    () =>
-      Object.fromEntries(
-        Object.keys(options.initialValues).map((field) => [
-          field,
-          (value: unknown) => void formik.setFieldValue(field, value),
-        ]),
-      ) as Record<keyof Values, (value: unknown) => void>,
-  );
-
-  const getError = (field: keyof Values): string | undefined =>
-    formik.errors[field] as string | undefined;
-
   return {
-    values: formik.values,
-    setValues: (changedValues) =>
-      void formik.setValues((values) => ({ ...values, ...changedValues })),
-    getError,
-    bindField: (field) => ({
-      value: formik.values[field],
-      onChange: changeHandlers[field],
-      error: getError(field),
-    }),
+    ...useFormFields(formik),
     submit: submission.run,
     rejectedSubmitCount,
     isDirty: formik.dirty,

@@ -26,12 +26,15 @@ import type { AppRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
 
+/** iOS 26's full-screen back swipe would take the drag that closes a swiped row. The edge swipe stays. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function AppNavigator(): ReactNode {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Dashboard" component={DashboardScreen} />
         <Stack.Screen name="FlagList" component={FlagListScreen} />
         <Stack.Screen name="FlagEditor" component={FlagEditorScreen} />

@@ -1,8 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PacketScopeKind } from '../domain/packet';
 import type { BranchPath, Lifecycle } from '../domain/records';
-
-export type PacketScopeKind = 'all' | 'filter' | 'selection';
 
 /** Routes carry IDs, never records. The filter and the selection are in their stores. */
 export type AppRoutes = {

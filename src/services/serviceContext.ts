@@ -14,6 +14,8 @@ export interface ServiceContext {
   stores: AppStores;
   /** Serialises each check-then-write, so that no write is checked against outdated records. */
   enqueueWrite: SerialQueue;
+  /** Serialises work on exported files. Concurrent print jobs can hang on Android. */
+  enqueueFileTask: SerialQueue;
 }
 
 /** Opens the database and loads it into the stores. */
@@ -21,7 +23,13 @@ export async function createServiceContext(platform: PlatformAdapters): Promise<
   const repository = await platform.openRepository();
   const register = await repository.readRegister();
   const stores = createAppStores(register, toLocalCalendarDate(platform.getNow()));
-  return { platform, repository, stores, enqueueWrite: createSerialQueue() };
+  return {
+    platform,
+    repository,
+    stores,
+    enqueueWrite: createSerialQueue(),
+    enqueueFileTask: createSerialQueue(),
+  };
 }
 
 /** Returns whether `createServiceContext` rejected because a later release wrote the database. */

@@ -33,12 +33,15 @@ export function tryClearCachedFiles({ platform }: ServiceContext): boolean {
  * Returns the app to a fresh install. If this rejects, nothing was deleted: cached files cannot be
  * rolled back, so they are cleared after the commit, and the result reports their failure.
  */
-export function deleteAllData(context: ServiceContext): Promise<{ isCacheCleared: boolean }> {
+export async function deleteAllData(context: ServiceContext): Promise<{ isCacheCleared: boolean }> {
   const { repository, stores } = context;
-  return context.enqueueWrite(async () => {
+  await context.enqueueWrite(async () => {
     await repository.deleteAllData();
     resetScreenStores(stores);
     stores.register.setState(EMPTY_REGISTER);
-    return { isCacheCleared: tryClearCachedFiles(context) };
   });
+  // Queued behind any export in progress, whose file would otherwise arrive after the clearing.
+  return context.enqueueFileTask(() =>
+    Promise.resolve({ isCacheCleared: tryClearCachedFiles(context) }),
+  );
 }

@@ -61,7 +61,7 @@ export function selectFlagWarnings(state: RegisterState, flagId: string): Depend
   return getDependencyWarnings(selectDependencyGraph(state)).get(flagId) ?? NO_RECORDS;
 }
 
-export function selectFlagTests(state: RegisterState, flagId: string): BranchTest[] {
+function selectFlagTests(state: RegisterState, flagId: string): BranchTest[] {
   return groupTestsByFlagId(state.branchTests).get(flagId) ?? NO_RECORDS;
 }
 

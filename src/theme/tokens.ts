@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 export const LIGHT_PALETTE = {
   background: '#FFFFFF',
   surface: '#F4F8FE',
-  /** Dialogs and the selected segment. */
+  /** The selected segment. */
   raised: '#FFFFFF',
   border: '#DCE6F3',
   outline: '#7A8CA3',

@@ -48,6 +48,15 @@ describe('decision form', () => {
     ).toBeOnTheScreen();
   });
 
+  test('choosing the same type again keeps the picked date', async () => {
+    await openDecisionForm();
+    await press('+30 days');
+
+    await press('Extend expiry', 'radio');
+
+    expect(screen.getByRole('button', { name: 'New expiry, 9 Feb 2027' })).toBeOnTheScreen();
+  });
+
   test('it says which state will result', async () => {
     await openDecisionForm();
     await press('Rollout change', 'radio');

@@ -183,7 +183,7 @@ describe('deleting', () => {
     decisions: [createDecision('1', 'flag.a', { rationale: 'No longer needed.' })],
   };
 
-  test('acceptance 11: the tests go, and the decision stays labelled "deleted flag"', async () => {
+  test('acceptance 11: the tests are deleted, and the decision stays labelled "deleted flag"', async () => {
     const { repository } = await openDetail(records);
     await press('Delete this flag');
 
@@ -214,4 +214,24 @@ describe('deleting', () => {
 
     expect((await repository.readRegister()).flags).toMatchObject([{ key: 'flag.b' }]);
   });
+});
+
+test('"Add an owner" opens the editor on the owner field', async () => {
+  await openDetail({ flags: [createFlag('flag.a')] });
+
+  await press('Add an owner');
+
+  expect(screen.getByLabelText('Owner')).toHaveProp('autoFocus', true);
+});
+
+test('a long log shows its older decisions on request', async () => {
+  const decisions = Array.from({ length: 21 }, (_, index) =>
+    createDecision(`${index}`, 'flag.a', { rationale: `Reason ${index}` }),
+  );
+  await openDetail({ flags: [STALE_FLAG], decisions }, 'Log');
+  expect(screen.queryByText('Reason 0')).toBeNull();
+
+  await press('Show more (1)');
+
+  expect(screen.getByText('Reason 0')).toBeOnTheScreen();
 });

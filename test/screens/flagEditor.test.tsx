@@ -94,7 +94,7 @@ describe('Flag editor', () => {
     expect(screen.getByText('A flag with the key checkout.v2 already exists.')).toBeOnTheScreen();
   });
 
-  test('an error goes as soon as the field is corrected', async () => {
+  test('an error is cleared as soon as the field is corrected', async () => {
     await openNewFlagEditor();
     await enterText('Key', 'Checkout');
     await press('Save flag');
@@ -224,5 +224,19 @@ describe('Flag editor', () => {
     await press('Discard');
 
     expect(screen.getByText('No flags yet')).toBeOnTheScreen();
+  });
+
+  test('a Retry from under a plate saves, and the editor leaves once it is uncovered', async () => {
+    const { repository } = await openNewFlagEditor();
+    await toggleSwitch('Kill switch', true);
+    await enterText('Kill-switch note', 'Use when the provider is down.');
+    repository.failNextWrite();
+    await press('Save flag');
+    await press('What a kill-switch note needs');
+
+    await press('Retry');
+    await press('Back');
+
+    expect(screen.getByRole('heading', { name: 'checkout.v2' })).toBeOnTheScreen();
   });
 });

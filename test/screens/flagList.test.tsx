@@ -154,4 +154,29 @@ describe('Flag list', () => {
 
     expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
   });
+
+  test('the selection survives a search that hides it', async () => {
+    await openList();
+    await press('Select');
+    await press(matchFlagRow('cart.v3'), 'checkbox');
+
+    await enterText(SEARCH_LABEL, 'auth');
+    await press(matchFlagRow('auth.passkeys'), 'checkbox');
+
+    expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    [1, 'Select at least 2 flags to compare.'],
+    [7, 'Compare takes at most 6 flags.'],
+  ])('with %d selected, Compare is disabled and says why', async (flagCount, expectedReason) => {
+    const flags = Array.from({ length: flagCount }, (_, index) => createFlag(`flag.${index}`));
+    await openList(flags);
+    await press('Select');
+
+    for (const { key } of flags) await press(matchFlagRow(key), 'checkbox');
+
+    expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  });
 });

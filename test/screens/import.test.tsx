@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFlag } from '../../dev/sample-data/recordBuilders';
 import { matchFlagRow } from '../support/matchFlagRow';
@@ -12,10 +12,15 @@ async function openImport() {
   return app;
 }
 
+async function waitForReading() {
+  await waitFor(() => expect(screen.queryByText('Reading your file…')).toBeNull());
+}
+
 async function openFile(content: string | Uint8Array) {
   const app = await openImport();
   app.device.nextPickedFile = { name: 'flags.csv', content };
   await press('Choose CSV file');
+  await waitForReading();
   return app;
 }
 
@@ -75,6 +80,7 @@ describe('Import preview', () => {
     const { device } = await openFile(MIXED_CSV);
     device.nextPickedFile = null;
     await press('Change file');
+    await waitForReading();
 
     expect(screen.getByText('flag.b')).toBeOnTheScreen();
   });
@@ -108,6 +114,7 @@ describe('Import corrections', () => {
     await openFile('key\nNewNav');
     await press('Use lower case');
     await press('Change file');
+    await waitForReading();
 
     expect(screen.getByRole('tab', { name: 'Error 1' })).toBeOnTheScreen();
   });
@@ -132,6 +139,16 @@ describe('Import corrections', () => {
     await press('Use note');
 
     expect((await importValidRows(repository))[1].killSwitchNote).toBe('Use in an outage.');
+  });
+
+  test('a typed note is not dropped without a question', async () => {
+    await openFile('key,is_kill_switch\nflag.b,yes');
+    await press('Add note');
+    await enterText('Kill-switch note', 'Use in an outage.');
+
+    await press('Cancel');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a note that is too short is refused', async () => {

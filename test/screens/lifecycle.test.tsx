@@ -95,6 +95,17 @@ describe('Change state', () => {
     expect(screen.getByText('flag.b still requires this flag.')).toBeOnTheScreen();
   });
 
+  test('removing a kill switch warns of it', async () => {
+    const killSwitch = createPendingFlag('flag.a', {
+      isKillSwitch: true,
+      killSwitchNote: 'Use in an outage.',
+    });
+
+    await chooseState({ flags: [killSwitch] }, /^Removed/);
+
+    expect(screen.getByText(/^This is a kill switch/)).toBeOnTheScreen();
+  });
+
   test('removing a dependent warns of nothing', async () => {
     const flags = [createPendingFlag('flag.a'), createPendingFlag('flag.b')];
 

@@ -32,7 +32,7 @@ function failNextCacheClearing(platform) {
 }
 
 describe('Delete all data', () => {
-  test('counts what will go', async () => {
+  test('counts the records to be deleted', async () => {
     await openConfirmation();
 
     expect(screen.getByText(/^This deletes/)).toHaveTextContent(

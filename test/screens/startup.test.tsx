@@ -75,3 +75,22 @@ describe('today', () => {
     expect(screen.getByText('0 days old')).toBeOnTheScreen();
   });
 });
+
+test('a screen that fails to render is explained, and trying again returns to the Dashboard', async () => {
+  const { platform } = createPlatform();
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  await renderPlatform({
+    ...platform,
+    DatePicker: () => {
+      throw new Error('Render failed');
+    },
+  });
+  await press('Add flag');
+  await press('Created, 10 Jan 2027');
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await press('Try again');
+
+  expect(screen.getByRole('button', { name: 'Total, 1 flag' })).toBeOnTheScreen();
+  logError.mockRestore();
+});

@@ -27,10 +27,10 @@ export function EmptyState({
   message,
   actions = [],
 }: EmptyStateProps): ReactNode {
-  const hasRoomForDrawing = useWindowDimensions().height >= SMALL_WINDOW.height;
+  const showsDrawing = useWindowDimensions().height >= SMALL_WINDOW.height;
   return (
     <View style={styles.container}>
-      {hasRoomForDrawing && <EmptyStateDrawing icon={icon} badgeIcon={badgeIcon} />}
+      {showsDrawing && <EmptyStateDrawing icon={icon} badgeIcon={badgeIcon} />}
       <AppText role="heading" variant="title" style={layoutStyles.centeredText}>
         {title}
       </AppText>

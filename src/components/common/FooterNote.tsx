@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 export function FooterNote({ text }: { text: string }): ReactNode {
   return (
     <AppText
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="caption"
       color="textSecondary"
       style={layoutStyles.centeredText}

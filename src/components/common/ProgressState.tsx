@@ -12,7 +12,11 @@ export function ProgressState({ message }: { message: string }): ReactNode {
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-label={message} size="large" color={colors.primary} />
-      <AppText aria-live="polite" color="textSecondary" style={layoutStyles.centeredText}>
+      <AppText
+        accessibilityLiveRegion="polite"
+        color="textSecondary"
+        style={layoutStyles.centeredText}
+      >
         {message}
       </AppText>
     </View>

@@ -32,7 +32,12 @@ export function SwitchRow({
           {description}
         </AppText>
       </View>
-      <Switch aria-label={title} value={value} onValueChange={onChange} hitSlop={SPACING.md} />
+      <Switch
+        accessibilityLabel={title}
+        value={value}
+        onValueChange={onChange}
+        hitSlop={SPACING.md}
+      />
     </View>
   );
 }

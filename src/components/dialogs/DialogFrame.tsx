@@ -14,9 +14,9 @@ import { AppText } from '../common/AppText';
 import { ButtonRow } from '../common/ButtonRow';
 import { ToastHost } from '../common/ToastHost';
 
-interface DialogFrameProps {
+export interface DialogFrameProps {
   title: string;
-  /** Called by the dismiss button, the backdrop and Android's back button. */
+  /** Called by the dismiss button, the backdrop and Android's back button, unless work is pending. */
   onDismiss: () => void;
   dismissLabel?: string;
   primaryButton?: ActionButtonProps;
@@ -27,17 +27,21 @@ interface DialogFrameProps {
 
 /** A dialog is open while it is mounted. Open one at a time: iOS cannot present two. */
 export function DialogFrame(props: DialogFrameProps): ReactNode {
-  const { title, onDismiss, dismissLabel = COMMON_TEXT.cancel, primaryButton, hasList } = props;
+  const { title, dismissLabel = COMMON_TEXT.cancel, primaryButton, hasList } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const registerDialog = useToast((state) => state.registerDialog);
   useEffect(() => registerDialog(), [registerDialog]);
 
+  function requestDismiss(): void {
+    if (!primaryButton?.isPending) props.onDismiss();
+  }
+
   const dismissAction: ActionButtonProps = {
     label: dismissLabel,
     variant: 'secondary',
-    onPress: onDismiss,
+    onPress: requestDismiss,
   };
   const safeMargins = { marginTop: insets.top, marginBottom: insets.bottom };
   return (
@@ -48,13 +52,18 @@ export function DialogFrame(props: DialogFrameProps): ReactNode {
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onDismiss}
+      onRequestClose={requestDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={requestDismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.positioner, safeMargins]}>
           <View
-            onAccessibilityEscape={onDismiss}
+            onAccessibilityEscape={requestDismiss}
             style={[styles.dialog, hasList && styles.tallDialog]}
           >
             <AppText role="heading" variant="title" style={styles.padded} isCompact>

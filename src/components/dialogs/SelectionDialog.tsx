@@ -51,7 +51,7 @@ export function SelectionDialog({
       status={
         <View style={layoutStyles.row}>
           <AppText
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="captionStrong"
             color={isError ? 'error' : 'textSecondary'}
             style={layoutStyles.fill}

@@ -46,14 +46,10 @@ export function TypedConfirmationDialog(props: TypedConfirmationDialogProps): Re
     failureMessage: props.failureMessage,
   });
 
-  function dismissUnlessSaving(): void {
-    if (!form.isSaving) props.onDismiss();
-  }
-
   return (
     <DialogFrame
       title={props.title}
-      onDismiss={dismissUnlessSaving}
+      onDismiss={props.onDismiss}
       primaryButton={{
         label: props.confirmLabel,
         variant: 'danger',

@@ -1,15 +1,14 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { FORM_TEXT } from '../../constants/commonText';
 import type { SubmissionState } from '../../hooks/useValidatedForm';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ActionButton } from '../common/ActionButton';
-import { AppText } from '../common/AppText';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { DialogFrame } from '../dialogs/DialogFrame';
+import { getDiscardDialogProps } from '../dialogs/discardDialogProps';
 import { FormScrollColumn } from './FormScrollColumn';
 
 interface FormScreenProps {
@@ -36,11 +35,13 @@ export function FormScreen({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(form.isDirty && !form.isSaved, ({ data }) => setBlockedAction(data.action));
 
-  // An effect, so that the guard above is already lifted when the screen leaves.
+  // An effect, so that the guard above is already lifted when the screen leaves. It waits for the
+  // focus because Retry can save from under another screen, which leaving would close instead.
+  const shouldLeave = useIsFocused() && form.isSaved;
   const leaveScreen = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
   useEffect(() => {
-    if (form.isSaved) leaveScreen();
-  }, [form.isSaved]);
+    if (shouldLeave) leaveScreen();
+  }, [shouldLeave]);
 
   function discardChanges(action: NavigationAction): void {
     setBlockedAction(null);
@@ -60,17 +61,11 @@ export function FormScreen({
       <FormScrollColumn rejectedSubmitCount={form.rejectedSubmitCount}>{children}</FormScrollColumn>
       {blockedAction && (
         <DialogFrame
-          title={FORM_TEXT.discardTitle}
-          dismissLabel={FORM_TEXT.keepEditing}
-          onDismiss={() => setBlockedAction(null)}
-          primaryButton={{
-            label: FORM_TEXT.discard,
-            variant: 'danger',
-            onPress: () => discardChanges(blockedAction),
-          }}
-        >
-          <AppText color="textSecondary">{FORM_TEXT.discardMessage}</AppText>
-        </DialogFrame>
+          {...getDiscardDialogProps(
+            () => discardChanges(blockedAction),
+            () => setBlockedAction(null),
+          )}
+        />
       )}
     </ScreenLayout>
   );

@@ -5,8 +5,6 @@ import { PERMANENT_STATE_LABELS } from '../../constants/labels';
 import type { PermanentState } from '../../domain/records';
 import { ChoiceField } from './ChoiceField';
 
-export const DECIDED_PERMANENT_STATES: PermanentState[] = ['keep_on', 'keep_off', 'remove_flag'];
-
 interface PermanentStateFieldProps {
   options: readonly PermanentState[];
   value: PermanentState;

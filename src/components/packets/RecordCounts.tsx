@@ -8,11 +8,7 @@ import type { PaletteColor } from '../../theme/tokens';
 import { formatNumber } from '../../utils/format';
 import { AppText } from '../common/AppText';
 
-/** Pairs wrap together, so four counts become two rows of two. */
-const COLLECTION_PAIRS = [
-  ['flags', 'dependencies'],
-  ['branchTests', 'decisions'],
-] as const;
+const COLLECTIONS = ['flags', 'dependencies', 'branchTests', 'decisions'] as const;
 
 interface RecordCountsProps {
   records: RegisterRecords;
@@ -22,18 +18,14 @@ interface RecordCountsProps {
 export function RecordCounts({ records, color }: RecordCountsProps): ReactNode {
   return (
     <View style={styles.counts}>
-      {COLLECTION_PAIRS.map((collections) => (
-        <View key={collections[0]} style={styles.pair}>
-          {collections.map((collection) => (
-            <View key={collection} accessible style={styles.count}>
-              <AppText variant="title" color={color} isCompact>
-                {formatNumber(records[collection].length)}
-              </AppText>
-              <AppText variant="caption" color={color ?? 'textSecondary'} isCompact>
-                {RECORD_COUNT_LABELS[collection]}
-              </AppText>
-            </View>
-          ))}
+      {COLLECTIONS.map((collection) => (
+        <View key={collection} accessible style={styles.count}>
+          <AppText variant="title" color={color} isCompact>
+            {formatNumber(records[collection].length)}
+          </AppText>
+          <AppText variant="caption" color={color ?? 'textSecondary'} isCompact>
+            {RECORD_COUNT_LABELS[collection]}
+          </AppText>
         </View>
       ))}
     </View>
@@ -42,6 +34,5 @@ export function RecordCounts({ records, color }: RecordCountsProps): ReactNode {
 
 const styles = StyleSheet.create({
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  pair: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   count: { flexGrow: 1, minWidth: 52 },
 });

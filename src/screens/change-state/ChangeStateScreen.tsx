@@ -1,20 +1,18 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { FooterNote } from '../../components/common/FooterNote';
 import { CleanupChecklist } from '../../components/decisions/CleanupChecklist';
 import { DeciderRoleField } from '../../components/decisions/DeciderRoleField';
+import { ResultingStateNote } from '../../components/decisions/ResultingStateNote';
 import { FlagIdentity } from '../../components/flags/FlagIdentity';
 import { FormScreen } from '../../components/forms/FormScreen';
-import {
-  DECIDED_PERMANENT_STATES,
-  PermanentStateField,
-} from '../../components/forms/PermanentStateField';
+import { PermanentStateField } from '../../components/forms/PermanentStateField';
 import { RolloutField } from '../../components/forms/RolloutField';
 import { TextField } from '../../components/forms/TextField';
 import { CHANGE_STATE_TEXT, DECISION_FORM_TEXT } from '../../constants/decisionText';
 import { toFieldErrors } from '../../constants/validationMessages';
 import { isActiveFlag } from '../../domain/lifecycle';
+import { DECIDED_PERMANENT_STATES } from '../../domain/records';
 import { applyStateChange, validateStateChange } from '../../domain/stateChange';
 import type { StateChangeInput } from '../../domain/stateChange';
 import { useFlagSnapshot } from '../../hooks/useFlagSnapshot';
@@ -57,7 +55,6 @@ export function ChangeStateScreen({ route }: ScreenProps<'ChangeState'>): ReactN
   const input = toStateChangeInput(form.values);
   const isRemoval = input.target === 'removed';
   const isComplete = validateStateChange(flag, input).length === 0;
-  const resultingState = applyStateChange(flag, input, today).lifecycle;
 
   const moveFields = (
     <>
@@ -94,9 +91,7 @@ export function ChangeStateScreen({ route }: ScreenProps<'ChangeState'>): ReactN
       form={form}
       footerNote={
         isComplete && (
-          <FooterNote
-            text={DECISION_FORM_TEXT.formatResultingState(flag.lifecycle, resultingState)}
-          />
+          <ResultingStateNote before={flag} after={applyStateChange(flag, input, today)} />
         )
       }
     >

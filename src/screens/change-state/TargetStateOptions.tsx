@@ -9,7 +9,7 @@ import { LIFECYCLE_LABELS } from '../../constants/labels';
 import { describeValidationError } from '../../constants/validationMessages';
 import { LIFECYCLE_STATES } from '../../domain/records';
 import type { Flag, Lifecycle } from '../../domain/records';
-import { findStateChangeBlocker } from '../../domain/stateChange';
+import { findStateChangeBlocker, isCleanupCancellation } from '../../domain/stateChange';
 import { LIFECYCLE_APPEARANCE } from '../../theme/appearance';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { SPACING } from '../../theme/tokens';
@@ -21,10 +21,9 @@ function describeMove(flag: Flag, target: Lifecycle): string {
   if (blocker) return describeValidationError(blocker);
   if (flag.lifecycle === 'removed') return CHANGE_STATE_TEXT.restoreEffect;
 
-  const effect = CHANGE_STATE_TEXT.effects[target];
-  const clearsPermanentState =
-    flag.lifecycle === 'cleanup_pending' && (target === 'fully_on' || target === 'fully_off');
-  return clearsPermanentState ? `${effect} ${CHANGE_STATE_TEXT.clearsPermanentState}` : effect;
+  return isCleanupCancellation(flag, target)
+    ? CHANGE_STATE_TEXT.cancellationEffect
+    : CHANGE_STATE_TEXT.effects[target];
 }
 
 interface TargetStateOptionsProps {

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 
 import { BrandScreen } from '../../components/common/BrandScreen';
@@ -16,7 +17,8 @@ import { NavigationHub } from './NavigationHub';
 import { SummaryCards } from './SummaryCards';
 
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactNode {
-  const summary = useRegister(selectDashboardSummary);
+  // Deferred, so that a save on a screen above this one is painted first.
+  const summary = useDeferredValue(useRegister(selectDashboardSummary));
   const setFilter = useFlagList((state) => state.setFilter);
   const isFocused = useIsFocused();
   const hasFlags = summary.totalCount > 0;

@@ -64,8 +64,9 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: -SPACING.sm,
     marginBottom: SPACING.xs,
   },
-  group: { flexGrow: 1, flexDirection: 'row' },
-  entry: { flexGrow: 1, minWidth: 58, paddingHorizontal: 3, alignItems: 'center', gap: 6 },
+  // With `flexGrow` on an entry, Yoga would measure each group at full width and leave a blank row.
+  group: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around' },
+  entry: { minWidth: 58, paddingHorizontal: 3, alignItems: 'center', gap: 6 },
   iconTile: {
     width: 50,
     height: 48,

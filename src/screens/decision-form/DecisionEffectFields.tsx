@@ -4,13 +4,11 @@ import { View } from 'react-native';
 import { ChoiceChip } from '../../components/common/ChoiceChip';
 import { CleanupChecklist } from '../../components/decisions/CleanupChecklist';
 import { DateField } from '../../components/forms/DateField';
-import {
-  DECIDED_PERMANENT_STATES,
-  PermanentStateField,
-} from '../../components/forms/PermanentStateField';
+import { PermanentStateField } from '../../components/forms/PermanentStateField';
 import { RolloutField } from '../../components/forms/RolloutField';
 import { DECISION_FORM_TEXT } from '../../constants/decisionText';
 import { addDays } from '../../domain/calendarDate';
+import { DECIDED_PERMANENT_STATES } from '../../domain/records';
 import type { Flag } from '../../domain/records';
 import { useRegister } from '../../hooks/useStores';
 import type { ValidatedForm } from '../../hooks/useValidatedForm';

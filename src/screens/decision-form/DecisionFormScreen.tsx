@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { FooterNote } from '../../components/common/FooterNote';
 import { DeciderRoleField } from '../../components/decisions/DeciderRoleField';
+import { ResultingStateNote } from '../../components/decisions/ResultingStateNote';
 import { FlagIdentity } from '../../components/flags/FlagIdentity';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
@@ -17,6 +17,7 @@ import {
   validateDecisionEffect,
 } from '../../domain/decisionRules';
 import { DECISION_TYPES } from '../../domain/records';
+import type { DecisionType } from '../../domain/records';
 import { useFlagSnapshot } from '../../hooks/useFlagSnapshot';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useRegister } from '../../hooks/useStores';
@@ -42,10 +43,14 @@ export function DecisionFormScreen({ route }: ScreenProps<'DecisionForm'>): Reac
 
   const input = toDecisionInput(form.values);
   const hasValidEffect = validateDecisionEffect(flag, input, today).length === 0;
-  const resultingState = applyDecision(flag, input).lifecycle;
   const types = DECISION_TYPES.filter(
     (type) => type !== 'cleanup_done' || flag.lifecycle === 'cleanup_pending',
   );
+
+  function changeType(type: DecisionType): void {
+    if (type !== input.type)
+      form.setValues({ type, expiresAt: getProposedExpiry(flag, type, today) });
+  }
 
   return (
     <FormScreen
@@ -53,11 +58,7 @@ export function DecisionFormScreen({ route }: ScreenProps<'DecisionForm'>): Reac
       submitLabel={DECISION_FORM_TEXT.save}
       form={form}
       footerNote={
-        hasValidEffect && (
-          <FooterNote
-            text={DECISION_FORM_TEXT.formatResultingState(flag.lifecycle, resultingState)}
-          />
-        )
+        hasValidEffect && <ResultingStateNote before={flag} after={applyDecision(flag, input)} />
       }
     >
       <FlagIdentity flag={flag} />
@@ -67,9 +68,7 @@ export function DecisionFormScreen({ route }: ScreenProps<'DecisionForm'>): Reac
         optionLabels={DECISION_TYPE_LABELS}
         optionIcons={DECISION_TYPE_ICONS}
         {...form.bindField('type')}
-        onChange={(type) =>
-          form.setValues({ type, expiresAt: getProposedExpiry(flag, type, today) })
-        }
+        onChange={changeType}
         hint={DECISION_TYPE_HINTS[input.type]}
       />
       <DecisionEffectFields flag={flag} form={form} />

@@ -29,6 +29,11 @@ export function DependenciesTab({ flag }: { flag: Flag }): ReactNode {
   const relations = LINK_RELATIONS.filter((relation) => links[relation].length > 0);
   const [removal, setRemoval] = useState<{ link: LinkedFlag; relation: LinkRelation } | null>(null);
 
+  /** The focus check stops a double tap from pushing the screen twice. */
+  function openFlag(flagId: string): void {
+    if (navigation.isFocused()) navigation.push('FlagDetail', { flagId });
+  }
+
   function renderLink(link: LinkedFlag, relation: LinkRelation): ReactNode {
     const { note, id } = link.dependency;
     return (
@@ -37,7 +42,7 @@ export function DependenciesTab({ flag }: { flag: Flag }): ReactNode {
           <TouchTarget
             label={FLAG_DETAIL_TEXT.formatOpenFlag(link.flag.key)}
 
-            onPress={() => navigation.push('FlagDetail', { flagId: link.flag.id })}
+            onPress={() => openFlag(link.flag.id)}
             hitSlop={6}
             style={layoutStyles.fill}
           >

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
 import { SectionCard } from '../../components/common/SectionCard';
@@ -97,20 +97,17 @@ export function NeighborDiagram({ flag, links }: { flag: Flag; links: FlagLinks 
   );
   return (
     <SectionCard style={styles.card}>
-      <Svg
-        role="img"
-        aria-label={FLAG_DETAIL_TEXT.formatDiagram(counts)}
-        width={width}
-        height={height}
-      >
-        {neighborNodes.map((node, index) => (
-          <G key={index}>
-            <DiagramEdge centerNode={centerNode} node={node} />
-            <DiagramBox node={node} />
-          </G>
-        ))}
-        <DiagramBox node={centerNode} />
-      </Svg>
+      <View accessible role="img" aria-label={FLAG_DETAIL_TEXT.formatDiagram(counts)}>
+        <Svg width={width} height={height}>
+          {neighborNodes.map((node, index) => (
+            <G key={index}>
+              <DiagramEdge centerNode={centerNode} node={node} />
+              <DiagramBox node={node} />
+            </G>
+          ))}
+          <DiagramBox node={centerNode} />
+        </Svg>
+      </View>
     </SectionCard>
   );
 }

@@ -13,12 +13,12 @@ import {
   deriveRolloutPercent,
   validateRolloutPercent,
 } from '../../domain/rollout';
-import type { ValidatedForm } from '../../hooks/useValidatedForm';
+import type { FormFields } from '../../hooks/useValidatedForm';
 import { parseWholeNumber } from '../../utils/wholeNumber';
 import type { FlagFormValues } from './flagFormValues';
 
 /** The editor never reconciles rollout and current value itself. It offers each way to do so. */
-function getRolloutCorrections(form: ValidatedForm<FlagFormValues>): TextActionProps[] {
+function getRolloutCorrections(form: FormFields<FlagFormValues>): TextActionProps[] {
   if (form.getError('rolloutPercent') === undefined) return [];
   const corrections: TextActionProps[] = [];
   const impliedRollout = deriveRolloutPercent(form.values.currentValue);
@@ -39,7 +39,7 @@ function getRolloutCorrections(form: ValidatedForm<FlagFormValues>): TextActionP
   return corrections;
 }
 
-export function CurrentStateFields({ form }: { form: ValidatedForm<FlagFormValues> }): ReactNode {
+export function CurrentStateFields({ form }: { form: FormFields<FlagFormValues> }): ReactNode {
   return (
     <>
       <SectionHeading title={FLAG_EDITOR_TEXT.stateHeading} isSpaced />

@@ -11,11 +11,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { getStoredFlag } from '../../services/commitChange';
 import { saveFlag } from '../../services/flagService';
 import { selectFlagsByKey } from '../../store/registerSelectors';
-import { CurrentStateFields } from './CurrentStateFields';
+import { FlagFields } from './FlagFields';
 import { toFlagFormValues, toFlagInput } from './flagFormValues';
-import { IdentityFields } from './IdentityFields';
-import { OwnershipFields } from './OwnershipFields';
-import { PlanFields } from './PlanFields';
 
 export function FlagEditorScreen({ navigation, route }: ScreenProps<'FlagEditor'>): ReactNode {
   const context = useServiceContext();
@@ -49,6 +46,7 @@ export function FlagEditorScreen({ navigation, route }: ScreenProps<'FlagEditor'
     else navigation.replace('FlagDetail', { flagId: savedFlagIdRef.current });
   }
 
+  const { values, setValues, getError, bindField } = form;
   return (
     <FormScreen
       title={storedFlag ? FLAG_EDITOR_TEXT.editTitle : FLAG_EDITOR_TEXT.newTitle}
@@ -56,10 +54,13 @@ export function FlagEditorScreen({ navigation, route }: ScreenProps<'FlagEditor'
       form={form}
       onSaved={showSavedFlag}
     >
-      <IdentityFields form={form} />
-      <CurrentStateFields form={form} />
-      <OwnershipFields form={form} shouldFocusOwner={route.params?.shouldFocusOwner} />
-      <PlanFields form={form} />
+      <FlagFields
+        values={values}
+        setValues={setValues}
+        getError={getError}
+        bindField={bindField}
+        shouldFocusOwner={route.params?.shouldFocusOwner}
+      />
     </FormScreen>
   );
 }

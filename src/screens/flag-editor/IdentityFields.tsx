@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { TextField } from '../../components/forms/TextField';
 import { FLAG_EDITOR_TEXT, FLAG_FIELD_LABELS } from '../../constants/flagEditorText';
-import type { ValidatedForm } from '../../hooks/useValidatedForm';
+import type { FormFields } from '../../hooks/useValidatedForm';
 import type { FlagFormValues } from './flagFormValues';
 
-export function IdentityFields({ form }: { form: ValidatedForm<FlagFormValues> }): ReactNode {
+export function IdentityFields({ form }: { form: FormFields<FlagFormValues> }): ReactNode {
   const lowerCaseKey = form.values.key.toLowerCase();
   const canLowerCase = form.getError('key') !== undefined && lowerCaseKey !== form.values.key;
   const lowerCaseAction = {

@@ -5,14 +5,14 @@ import { ChoiceChip } from '../../components/common/ChoiceChip';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { TextField } from '../../components/forms/TextField';
 import { FLAG_EDITOR_TEXT, FLAG_FIELD_LABELS } from '../../constants/flagEditorText';
-import type { ValidatedForm } from '../../hooks/useValidatedForm';
+import type { FormFields } from '../../hooks/useValidatedForm';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { mergePendingTags } from './flagFormValues';
 import type { FlagFormValues } from './flagFormValues';
 import { SuggestionChips } from './SuggestionChips';
 
 interface OwnershipFieldsProps {
-  form: ValidatedForm<FlagFormValues>;
+  form: FormFields<FlagFormValues>;
   shouldFocusOwner?: boolean;
 }
 

@@ -13,10 +13,10 @@ import { addDays } from '../../domain/calendarDate';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { PERMANENT_STATES } from '../../domain/records';
 import { useRegister } from '../../hooks/useStores';
-import type { ValidatedForm } from '../../hooks/useValidatedForm';
+import type { FormFields } from '../../hooks/useValidatedForm';
 import type { FlagFormValues } from './flagFormValues';
 
-export function PlanFields({ form }: { form: ValidatedForm<FlagFormValues> }): ReactNode {
+export function PlanFields({ form }: { form: FormFields<FlagFormValues> }): ReactNode {
   const today = useRegister((state) => state.today);
   const defaultExpiryDays = useRegister((state) => state.settings.defaultExpiryDays);
   const { values } = form;

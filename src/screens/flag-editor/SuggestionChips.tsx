@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceChip } from '../../components/common/ChoiceChip';
 import { countFacetValues } from '../../domain/flagFilter';
-import { useRegister } from '../../hooks/useStores';
+import { useServiceContext } from '../../hooks/useServiceContext';
 import { selectScoredFlags } from '../../store/registerSelectors';
 import { layoutStyles } from '../../theme/layoutStyles';
 
@@ -20,10 +20,9 @@ interface SuggestionChipsProps {
 
 /** The most used owners or tags that contain `typedText`. */
 export function SuggestionChips(props: SuggestionChipsProps): ReactNode {
-  const scoredFlags = useRegister(selectScoredFlags);
-  const counts = useMemo(
-    () => countFacetValues(scoredFlags, props.facet),
-    [scoredFlags, props.facet],
+  const { stores } = useServiceContext();
+  const [counts] = useState(() =>
+    countFacetValues(selectScoredFlags(stores.register.getState()), props.facet),
   );
   const query = props.typedText.trim().toLowerCase();
   const excludedValues = new Set(['', ...props.excludedValues.map((value) => value.toLowerCase())]);

@@ -19,7 +19,8 @@ import { FlagRowList } from './FlagRowList';
 import { SelectionActions } from './SelectionActions';
 
 export function FlagListScreen({ navigation, route }: ScreenProps<'FlagList'>): ReactNode {
-  const scoredFlags = useRegister(selectScoredFlags);
+  // Deferred, so that a save on a screen above this one is painted first.
+  const scoredFlags = useDeferredValue(useRegister(selectScoredFlags));
   const sortOrder = useFlagList((state) => state.sortOrder);
   const filter = useDeferredValue(useFlagList((state) => state.filter));
   const sortedFlags = useMemo(() => sortFlags(scoredFlags, sortOrder), [scoredFlags, sortOrder]);

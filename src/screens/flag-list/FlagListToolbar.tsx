@@ -75,7 +75,7 @@ export function FlagListToolbar({
           />
         </ScrollView>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color="textSecondary"
           style={styles.count}

@@ -19,7 +19,7 @@ export const FlagRowContent = memo(function FlagRowContent({
   ...scoredFlag
 }: ScoredFlag & { showsExpiry: boolean }): ReactNode {
   const { flag, score, ageDays, isExpired } = scoredFlag;
-  const hasRoomForMeter = useWindowDimensions().width >= SMALL_WINDOW.width;
+  const showsMeter = useWindowDimensions().width >= SMALL_WINDOW.width;
   return (
     <View style={styles.content}>
       <View style={layoutStyles.row}>
@@ -61,7 +61,7 @@ export const FlagRowContent = memo(function FlagRowContent({
       <View style={layoutStyles.spacedRow}>
         <LifecycleLabel lifecycle={flag.lifecycle} />
         <View style={layoutStyles.row}>
-          {hasRoomForMeter && <MeterBar fraction={flag.rolloutPercent / 100} width={44} />}
+          {showsMeter && <MeterBar fraction={flag.rolloutPercent / 100} width={44} />}
           <AppText variant="captionStrong" style={styles.rollout}>
             {flag.rolloutPercent}%
           </AppText>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import type { ReactNode } from 'react';
 
 import { IMPORT_TEXT } from '../../constants/importText';
@@ -14,7 +14,11 @@ import { useImportPreview } from './useImportPreview';
 export function ImportScreen(): ReactNode {
   const { platform } = useServiceContext();
   const { file, summary, openFile, clearImport } = useImportPreview((state) => state);
-  useEffect(() => clearImport, [clearImport]);
+  // Also cleared on mount, because a pick or an import can finish after the user has left.
+  useLayoutEffect(() => {
+    clearImport();
+    return clearImport;
+  }, [clearImport]);
 
   // Progress is painted while the picker is open, so it is on screen before the file is parsed.
   const fileSelection = useRetryableAction(async () => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/common/AppText';
-import { DialogFrame } from '../../components/dialogs/DialogFrame';
+import { FormDialog } from '../../components/dialogs/FormDialog';
 import { TextField } from '../../components/forms/TextField';
 import { FLAG_EDITOR_TEXT, FLAG_FIELD_LABELS } from '../../constants/flagEditorText';
 import { IMPORT_PREVIEW_TEXT } from '../../constants/importText';
@@ -14,21 +14,27 @@ import { useImportPreview } from './useImportPreview';
 export function KillSwitchNoteDialog({ onClose }: { onClose: () => void }): ReactNode {
   const today = useRegister((state) => state.today);
   const { corrections, setCorrections } = useImportPreview((state) => state);
+
+  function applyNote(killSwitchNote: string | null): void {
+    setCorrections({ killSwitchNote });
+    onClose();
+  }
+
   const form = useValidatedForm({
     initialValues: { killSwitchNote: corrections.killSwitchNote ?? '' },
     findErrors: ({ killSwitchNote }) =>
       toFieldErrors(validateSharedNote(killSwitchNote.trim(), today)),
     save: ({ killSwitchNote }) => {
-      setCorrections({ killSwitchNote: killSwitchNote.trim() });
-      onClose();
+      applyNote(killSwitchNote.trim());
       return Promise.resolve();
     },
   });
   return (
-    <DialogFrame
+    <FormDialog
       title={IMPORT_PREVIEW_TEXT.noteTitle}
       onDismiss={onClose}
-      primaryButton={{ label: IMPORT_PREVIEW_TEXT.useNote, onPress: form.submit }}
+      submitLabel={IMPORT_PREVIEW_TEXT.useNote}
+      form={form}
     >
       <AppText color="textSecondary">{IMPORT_PREVIEW_TEXT.noteMessage}</AppText>
       <TextField
@@ -37,7 +43,12 @@ export function KillSwitchNoteDialog({ onClose }: { onClose: () => void }): Reac
         hint={FLAG_EDITOR_TEXT.killSwitchNoteHint}
         multiline
         autoFocus
+        actions={
+          corrections.killSwitchNote === null
+            ? undefined
+            : [{ label: IMPORT_PREVIEW_TEXT.removeNote, onPress: () => applyNote(null) }]
+        }
       />
-    </DialogFrame>
+    </FormDialog>
   );
 }

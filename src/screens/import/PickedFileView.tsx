@@ -6,17 +6,13 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useRegister } from '../../hooks/useStores';
 import { commitImport } from '../../services/csv-import/commitImport';
 import { previewCsvContent } from '../../services/csv-import/previewImport';
+import { yieldToRenderer } from '../../utils/yieldToRenderer';
 import type { CsvFileCardProps } from './CsvFileCard';
 import { PreviewView } from './PreviewView';
 import { ProgressView } from './ProgressView';
 import { QuestionView } from './QuestionView';
 import { RefusalView } from './RefusalView';
 import { useImportPreview } from './useImportPreview';
-
-/** Ends the current task, so that a pending render is painted before long synchronous work. */
-function yieldToRenderer(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Unmounted during the commit, so that the changed register does not mark the rows again. */
 function PreviewResultView({

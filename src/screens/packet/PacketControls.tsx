@@ -5,8 +5,7 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { PACKET_SCOPE_LABELS, PACKET_TEXT } from '../../constants/packetText';
-import type { PacketOptions } from '../../domain/packet';
-import type { PacketScopeKind } from '../../navigation/routes';
+import type { PacketOptions, PacketScopeKind } from '../../domain/packet';
 import { FilterScopeControls, SelectionScopeControls } from './ScopeControls';
 
 const SCOPE_KINDS: PacketScopeKind[] = ['all', 'filter', 'selection'];

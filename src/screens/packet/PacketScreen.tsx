@@ -16,7 +16,6 @@ import { ScoreBadge } from '../../components/flags/ScoreBadge';
 import { COMMON_TEXT } from '../../constants/commonText';
 import { FLAG_LIST_TEXT } from '../../constants/flagListText';
 import { PACKET_TEXT, describeRecordCounts } from '../../constants/packetText';
-import { sortFlags } from '../../domain/flagSort';
 import type { PacketOptions } from '../../domain/packet';
 import type { ScoredFlag } from '../../domain/scoredFlag';
 import { usePacketScope } from '../../hooks/usePacketScope';
@@ -47,10 +46,7 @@ export function PacketScreen({ navigation, route }: ScreenProps<'Packet'>): Reac
   const [isEditingScope, setIsEditingScope] = useState(false);
   const register = useRegister((state) => state);
   const scope = usePacketScope(scopeKind);
-  const scoredFlags = useMemo(
-    () => sortFlags(selectScopedFlags(register, scope), 'key'),
-    [register, scope],
-  );
+  const scoredFlags = useMemo(() => selectScopedFlags(register, scope), [register, scope]);
   const records = useMemo(
     () => selectPacketRecords(register, scope, options),
     [register, scope, options],

@@ -1,12 +1,9 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
 import { ChoiceChip } from '../../components/common/ChoiceChip';
-import { DialogFrame } from '../../components/dialogs/DialogFrame';
+import { FormDialog } from '../../components/dialogs/FormDialog';
 import { TextField } from '../../components/forms/TextField';
-import { FORM_TEXT } from '../../constants/commonText';
 import { EXPIRY_PERIOD_TEXT } from '../../constants/settingsText';
 import { toFieldErrors } from '../../constants/validationMessages';
 import { validateDefaultExpiryDays } from '../../domain/settings';
@@ -22,9 +19,7 @@ interface ExpiryPeriodDialogProps {
   onDismiss: () => void;
 }
 
-/** Dismissing it with an unsaved period asks first. */
 export function ExpiryPeriodDialog(props: ExpiryPeriodDialogProps): ReactNode {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useValidatedForm({
     initialValues: { defaultExpiryDays: String(props.initialDayCount) },
     findErrors: ({ defaultExpiryDays }) =>
@@ -33,34 +28,12 @@ export function ExpiryPeriodDialog(props: ExpiryPeriodDialogProps): ReactNode {
   });
   const field = form.bindField('defaultExpiryDays');
 
-  function requestDismiss(): void {
-    if (form.isSaving) return;
-    if (form.isDirty) setIsConfirmingDiscard(true);
-    else props.onDismiss();
-  }
-
-  // Both branches return a `DialogFrame`, so the same native dialog stays open.
-  if (isConfirmingDiscard) {
-    return (
-      <DialogFrame
-        title={FORM_TEXT.discardTitle}
-        dismissLabel={FORM_TEXT.keepEditing}
-        onDismiss={() => setIsConfirmingDiscard(false)}
-        primaryButton={{ label: FORM_TEXT.discard, variant: 'danger', onPress: props.onDismiss }}
-      >
-        <AppText color="textSecondary">{FORM_TEXT.discardMessage}</AppText>
-      </DialogFrame>
-    );
-  }
   return (
-    <DialogFrame
+    <FormDialog
       title={EXPIRY_PERIOD_TEXT.title}
-      onDismiss={requestDismiss}
-      primaryButton={{
-        label: EXPIRY_PERIOD_TEXT.save,
-        onPress: form.submit,
-        isPending: form.isSaving,
-      }}
+      submitLabel={EXPIRY_PERIOD_TEXT.save}
+      form={form}
+      onDismiss={props.onDismiss}
     >
       <TextField
         label={EXPIRY_PERIOD_TEXT.field}
@@ -80,6 +53,6 @@ export function ExpiryPeriodDialog(props: ExpiryPeriodDialogProps): ReactNode {
           />
         ))}
       </View>
-    </DialogFrame>
+    </FormDialog>
   );
 }

@@ -71,12 +71,15 @@ export function findColumnField(heading: string): FlagField | undefined {
   return FIELDS_BY_HEADING.get(normalizeWords(heading));
 }
 
-/** Rates how much `cells` resembles a header row. A key heading outweighs any other. */
+/** More than every other heading together. */
+export const KEY_HEADING_SCORE = 1000;
+
+/** Rates how much `cells` resembles a header row. */
 export function scoreHeaderRow(cells: string[]): number {
   return cells.reduce((score, cell) => {
     const heading = normalizeWords(cell);
     const field = FIELDS_BY_HEADING.get(heading);
-    if (field === 'key') return score + 2;
+    if (field === 'key') return score + KEY_HEADING_SCORE;
     return field || AMBIGUOUS_KEY_HEADINGS.has(heading) ? score + 1 : score;
   }, 0);
 }

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { COLUMN_GUIDE, IMPORT_TEXT } from '../../constants/importText';
 import type { FilePicker, PlatformAdapters } from '../../platform/adapters';
+import { yieldToRenderer } from '../../utils/yieldToRenderer';
 import { pickTextFile } from '../pickTextFile';
 import type { PickedText } from '../pickTextFile';
 import { COLUMN_HEADINGS, FLAG_FIELDS } from './csvColumns';
@@ -30,7 +31,11 @@ export async function pickCsvFile(filePicker: FilePicker): Promise<CsvFile | nul
   const pickedText = await pickTextFile(filePicker, MAX_IMPORT_BYTE_COUNT);
   if (!pickedText) return null;
   const { fileName, byteCount } = pickedText;
-  return { fileName, byteCount, content: parsePickedText(pickedText) };
+  // Decoding, splitting and marking the rows each get their own task.
+  await yieldToRenderer();
+  const content = parsePickedText(pickedText);
+  await yieldToRenderer();
+  return { fileName, byteCount, content };
 }
 
 /** Shares a file with every documented heading and one example row. */

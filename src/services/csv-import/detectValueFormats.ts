@@ -1,22 +1,30 @@
 /** Works out from a whole column what a single cell cannot show. */
+import type { CalendarDate } from '../../domain/calendarDate';
 import type { AmbiguousDate, CsvRow, DateOrder } from './importTypes';
 import { parseDateCell } from './parseDateCell';
 import type { DateCell } from './parseDateCell';
 
+const SHORT_YEAR_PATTERN = /^\d\d[/.]\d\d[/.]\d\d\b/;
 const PLAIN_NUMBER_PATTERN = /^\d*[.,]?\d+$/;
 
-export interface DateSurvey {
+export interface DateColumnAnalysis {
   /** Every distinct date text in the file, parsed once. */
   dateCellsByText: Map<string, DateCell>;
   /** `null` if no date shows the order, or if dates show both orders. */
   detectedOrder: DateOrder | null;
   firstAmbiguousDate: AmbiguousDate | null;
+  /** The first date such as `26/03/14`, which its writer may have meant year first. */
+  firstShortYearDate: { text: string; date: CalendarDate } | null;
 }
 
-export function surveyDates(rows: CsvRow[], dateColumnIndexes: number[]): DateSurvey {
+export function analyzeDateColumns(
+  rows: CsvRow[],
+  dateColumnIndexes: number[],
+): DateColumnAnalysis {
   const dateCellsByText = new Map<string, DateCell>();
   const provenOrders = new Set<DateOrder>();
   let firstAmbiguousDate: AmbiguousDate | null = null;
+  let firstShortYearDate: DateColumnAnalysis['firstShortYearDate'] = null;
 
   function inspectDate(text: string | undefined, rowNumber: number): void {
     if (!text || dateCellsByText.has(text)) return;
@@ -30,6 +38,8 @@ export function surveyDates(rows: CsvRow[], dateColumnIndexes: number[]): DateSu
       firstAmbiguousDate ??= { text, rowNumber, readings };
     } else {
       provenOrders.add(dayFirst ? 'day-first' : 'month-first');
+      const date = dayFirst ?? monthFirst;
+      if (date && SHORT_YEAR_PATTERN.test(text)) firstShortYearDate ??= { text, date };
     }
   }
 
@@ -41,6 +51,7 @@ export function surveyDates(rows: CsvRow[], dateColumnIndexes: number[]): DateSu
     dateCellsByText,
     detectedOrder: conflictingOrder ? null : firstOrder,
     firstAmbiguousDate,
+    firstShortYearDate,
   };
 }
 

@@ -120,6 +120,8 @@ export interface ImportPreview {
   ignoredColumnIndexes: number[];
   /** How the file's ambiguous dates were read, or `null` if it has none. */
   dateReading: { order: DateOrder; example: AmbiguousDate } | null;
+  /** A date with a two-digit year that could also have been meant year first. */
+  shortYearExample: { text: string; date: CalendarDate } | null;
 }
 
 export type ImportQuestion =

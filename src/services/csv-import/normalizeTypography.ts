@@ -1,4 +1,4 @@
-const UNICODE_DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
+export const UNICODE_DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 

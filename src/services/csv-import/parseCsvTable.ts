@@ -2,7 +2,7 @@
 import Papa from 'papaparse';
 import type { ParseResult } from 'papaparse';
 
-import { scoreHeaderRow } from './csvColumns';
+import { KEY_HEADING_SCORE, scoreHeaderRow } from './csvColumns';
 import { MAX_IMPORT_ROW_COUNT } from './importTypes';
 import type { CsvRow, CsvTable, FileRefusal } from './importTypes';
 
@@ -47,23 +47,31 @@ function collectFilledRows(records: string[][]): CsvRow[] {
   return rows;
 }
 
+/** A data row can hold words such as "team". Only a key heading outranks an earlier row that is as wide. */
+function canBeHeader(row: HeaderCandidate, index: number, rows: HeaderCandidate[]): boolean {
+  return (
+    row.score >= KEY_HEADING_SCORE ||
+    rows.slice(0, index).every(({ cellCount }) => cellCount < row.cellCount)
+  );
+}
+
 /** Finds the row with the most known headings; among equals the widest, then the first. */
 function findHeader(text: string, delimiters: string[]): HeaderCandidate | undefined {
   const sample = text.slice(0, HEADER_SEARCH_LENGTH);
   const candidates = delimiters.flatMap((delimiter) =>
-    collectFilledRows(splitRecords(sample, delimiter, HEADER_SEARCH_ROW_COUNT).data).map(
-      ({ rowNumber, cells }) => ({
+    collectFilledRows(splitRecords(sample, delimiter, HEADER_SEARCH_ROW_COUNT).data)
+      .map(({ rowNumber, cells }) => ({
         delimiter,
         rowNumber,
         score: scoreHeaderRow(cells),
         cellCount: cells.filter((cell) => cell !== '').length,
-      }),
-    ),
+      }))
+      .filter(canBeHeader),
   );
   return candidates.reduce<HeaderCandidate | undefined>((best, candidate) => {
     if (!best) return candidate;
-    const advantage = candidate.score - best.score || candidate.cellCount - best.cellCount;
-    return advantage > 0 ? candidate : best;
+    const rankDifference = candidate.score - best.score || candidate.cellCount - best.cellCount;
+    return rankDifference > 0 ? candidate : best;
   }, undefined);
 }
 

@@ -3,13 +3,11 @@ import type { Flag } from '../../domain/records';
 import { selectFlagsByKey } from '../../store/registerSelectors';
 import type { RegisterState } from '../../store/registerStore';
 import { memoizeByIdentity } from '../../utils/memoize';
-import { isFractionColumn, surveyDates } from './detectValueFormats';
-import { NO_CORRECTIONS } from './importTypes';
+import { isFractionColumn, analyzeDateColumns } from './detectValueFormats';
 import type { CsvTable, FileRefusal, ImportCorrections, PreviewResult } from './importTypes';
 import { mapColumns } from './mapColumns';
 import { markRows } from './markRows';
 import { createRowParser } from './parseCells';
-import { parseCsvTable } from './parseCsvTable';
 
 const DATE_FIELDS = ['createdAt', 'expiresAt'] as const;
 
@@ -30,14 +28,14 @@ function buildPreview(
   }
 
   const dateIndexes = DATE_FIELDS.flatMap((field) => columnIndexes.get(field) ?? []);
-  const dateSurvey = surveyDates(table.rows, dateIndexes);
-  const dateOrder = corrections.dateOrder ?? dateSurvey.detectedOrder;
-  const example = dateSurvey.firstAmbiguousDate;
+  const dateAnalysis = analyzeDateColumns(table.rows, dateIndexes);
+  const dateOrder = corrections.dateOrder ?? dateAnalysis.detectedOrder;
+  const example = dateAnalysis.firstAmbiguousDate;
   if (example && !dateOrder) return { status: 'needs_date_order', example };
 
   const rolloutIndex = columnIndexes.get('rolloutPercent');
   const parseRow = createRowParser(columnIndexes, {
-    dateCellsByText: dateSurvey.dateCellsByText,
+    dateCellsByText: dateAnalysis.dateCellsByText,
     dateOrder,
     hasFractionRollouts: rolloutIndex !== undefined && isFractionColumn(table.rows, rolloutIndex),
   });
@@ -54,6 +52,7 @@ function buildPreview(
     rowCounts,
     ignoredColumnIndexes,
     dateReading,
+    shortYearExample: dateAnalysis.firstShortYearDate,
   };
 }
 
@@ -74,13 +73,4 @@ export function previewCsvContent(
     today,
     settings.defaultExpiryDays,
   );
-}
-
-/** Marks each row of the decoded `text` as new, update or error. Writes nothing. */
-export function previewCsvText(
-  text: string,
-  state: RegisterState,
-  corrections: ImportCorrections = NO_CORRECTIONS,
-): PreviewResult {
-  return previewCsvContent(parseCsvTable(text), state, corrections);
 }

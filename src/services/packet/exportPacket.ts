@@ -2,8 +2,7 @@ import { EXPORT_TEXT } from '../../constants/exportText';
 import { MAX_PACKET_BYTE_COUNT, canPrintPacket } from '../../domain/packet';
 import type { PacketFormat, PacketOptions, PacketScope } from '../../domain/packet';
 import type { PdfPrinter, SharedFile } from '../../platform/adapters';
-import { memoizeByIdentity } from '../../utils/memoize';
-import { createSerialQueue } from '../../utils/serialQueue';
+import { yieldToRenderer } from '../../utils/yieldToRenderer';
 import { refreshToday } from '../serviceContext';
 import type { ServiceContext } from '../serviceContext';
 import { selectPacketRecords } from './packetContents';
@@ -27,14 +26,6 @@ const FILE_TYPES: Record<PacketFormat, Pick<SharedFile, 'mimeType' | 'uti'>> = {
 
 const BASE_PRINT_TIMEOUT_MS = 30_000;
 const PRINT_TIMEOUT_PER_RECORD_MS = 10;
-
-/** Concurrent print jobs can hang on Android, and each export clears the files of the last. */
-const getExportQueue = memoizeByIdentity((_context: ServiceContext) => createSerialQueue());
-
-/** Lets a progress indicator mount before synchronous work blocks the JavaScript thread. */
-function yieldToRenderer(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 function printWithTimeout(printer: PdfPrinter, html: string, timeoutMs: number): Promise<string> {
   let timer: ReturnType<typeof setTimeout>;
@@ -85,7 +76,7 @@ export async function exportPacket(
 ): Promise<ExportResult> {
   const { fileStorage } = context.platform;
   await yieldToRenderer();
-  return getExportQueue(context)(async () => {
+  return context.enqueueFileTask(async () => {
     refreshToday(context);
     const { today } = context.stores.register.getState();
     const fileName = EXPORT_TEXT.formatFileName(request.scope.kind, today, request.format);

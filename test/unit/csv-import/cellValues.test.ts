@@ -153,6 +153,6 @@ describe('keys', () => {
     ['NewNav', '“NewNav” has capital letters'],
     ['', 'no key'],
   ])('refuses %j', (key, reason) => {
-    expect(getRows(`key,owner\n${key},Ana`)).toMatchObject([matchError(reason)]);
+    expect(getRows(`key,owner\n${key},Web`)).toMatchObject([matchError(reason)]);
   });
 });

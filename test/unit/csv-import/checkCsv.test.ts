@@ -22,7 +22,7 @@ describe('check:csv', () => {
     const { stdout } = runCheckCsv(
       writeInputFile('new.csv', 'Toggle,Created,Kill switch\nFlag.A,1/10/26,yes\n!,,'),
       ...['--today', '2027-01-10', '--lowercase-keys', '--key-column', 'toggle'],
-      ...['--existing-csv', writeInputFile('stored.csv', 'key,owner\nflag.a,Ana')],
+      ...['--existing-csv', writeInputFile('stored.csv', 'key,owner\nflag.a,Web')],
       ...['--date-order', 'month-first', '--kill-switch-note', 'Use in an outage.'],
     );
 
@@ -30,7 +30,7 @@ describe('check:csv', () => {
       {
         rowNumber: 2,
         status: 'update',
-        flag: { ownerName: 'Ana', createdAt: '2026-01-10', killSwitchNote: 'Use in an outage.' },
+        flag: { ownerName: 'Web', createdAt: '2026-01-10', killSwitchNote: 'Use in an outage.' },
         staleScore: 75,
       },
       { rowNumber: 3, status: 'error', reason: expect.stringContaining('“!”') },

@@ -17,7 +17,7 @@ describe('commitImport', () => {
 
   test('stores an ImportJob with each failed row', async () => {
     const { context, repository } = await createTestContext();
-    await commitImport(context, 'a.csv', getPreview('key,owner\nflag.a,\n,Ana'));
+    await commitImport(context, 'a.csv', getPreview('key,owner\nflag.a,\n,Web'));
 
     expect((await repository.readRegister()).importJobs).toMatchObject([
       {
@@ -47,13 +47,13 @@ describe('commitImport', () => {
 
   test('a flag saved after the preview is updated, not duplicated', async () => {
     const { context, repository } = await createTestContext();
-    const preview = getPreview('key,owner\nflag.a,Ana');
+    const preview = getPreview('key,owner\nflag.a,Web');
     const id = await saveFlag(context, createFlag('flag.a', { name: 'Saved meanwhile' }));
 
     await commitImport(context, 'a.csv', preview);
 
     expect((await repository.readRegister()).flags).toMatchObject([
-      { id, name: 'Saved meanwhile', ownerName: 'Ana' },
+      { id, name: 'Saved meanwhile', ownerName: 'Web' },
     ]);
   });
 

@@ -1,5 +1,5 @@
 import { describeReadingNotes } from '../../../src/constants/importRowText';
-import { getFileMessage, getPreview, getRows, matchError } from './previewDriver';
+import { getFileMessage, getPreview, getResult, getRows, matchError } from './previewDriver';
 
 function createKeyFile(rowCount: number) {
   return ['key', ...Array.from({ length: rowCount }, (_, index) => `flag.${index}`)].join('\n');
@@ -7,23 +7,23 @@ function createKeyFile(rowCount: number) {
 
 describe('dialects', () => {
   test.each([
-    ['commas', 'key,owner\nflag.a,Ana\nflag.b,Bo\n'],
-    ['semicolons', 'key;owner\nflag.a;Ana\nflag.b;Bo'],
-    ['tabs', 'key\towner\nflag.a\tAna\nflag.b\tBo'],
-    ['CRLF', 'key,owner\r\nflag.a,Ana\r\nflag.b,Bo\r\n'],
-    ['CR', 'key,owner\rflag.a,Ana\rflag.b,Bo'],
-    ['mixed line endings', 'key,owner\r\nflag.a,Ana\rflag.b,Bo\n'],
-    ['a sep= line', 'sep=;\nkey;owner\nflag.a;Ana\nflag.b;Bo'],
-    ['a quoted sep= line', '"sep=|"\nkey|owner\nflag.a|Ana\nflag.b|Bo'],
-    ['trailing separators and empty rows', 'key,owner,,\nflag.a,Ana,,,\nflag.b,Bo,\n,,,\n \n'],
-    ['another column order', 'owner,key\nAna,flag.a\nBo,flag.b'],
-    ['header synonyms', ' Flag Key ,OWNER NAME\nflag.a,Ana\nflag.b,Bo'],
-    ['spaces around quoted cells', 'key, "owner"\n "flag.a" , "Ana" \nflag.b, "Bo" '],
-    ['non-breaking spaces', 'Flag\u00a0key,owner\n\u00a0flag.a,Ana\u00a0\nflag.b,Bo'],
+    ['commas', 'key,owner\nflag.a,Web\nflag.b,Ops\n'],
+    ['semicolons', 'key;owner\nflag.a;Web\nflag.b;Ops'],
+    ['tabs', 'key\towner\nflag.a\tWeb\nflag.b\tOps'],
+    ['CRLF', 'key,owner\r\nflag.a,Web\r\nflag.b,Ops\r\n'],
+    ['CR', 'key,owner\rflag.a,Web\rflag.b,Ops'],
+    ['mixed line endings', 'key,owner\r\nflag.a,Web\rflag.b,Ops\n'],
+    ['a sep= line', 'sep=;\nkey;owner\nflag.a;Web\nflag.b;Ops'],
+    ['a quoted sep= line', '"sep=|"\nkey|owner\nflag.a|Web\nflag.b|Ops'],
+    ['trailing separators and empty rows', 'key,owner,,\nflag.a,Web,,,\nflag.b,Ops,\n,,,\n \n'],
+    ['another column order', 'owner,key\nWeb,flag.a\nOps,flag.b'],
+    ['header synonyms', ' Flag Key ,OWNER NAME\nflag.a,Web\nflag.b,Ops'],
+    ['spaces around quoted cells', 'key, "owner"\n "flag.a" , "Web" \nflag.b, "Ops" '],
+    ['non-breaking spaces', 'Flag\u00a0key,owner\n\u00a0flag.a,Web\u00a0\nflag.b,Ops'],
   ])('reads %s', (_name, text) => {
     expect(getRows(text)).toMatchObject([
-      { rowNumber: 2, status: 'new', key: 'flag.a', ownerName: 'Ana' },
-      { rowNumber: 3, status: 'new', key: 'flag.b', ownerName: 'Bo' },
+      { rowNumber: 2, status: 'new', key: 'flag.a', ownerName: 'Web' },
+      { rowNumber: 3, status: 'new', key: 'flag.b', ownerName: 'Ops' },
     ]);
   });
 
@@ -54,8 +54,8 @@ describe('header', () => {
     ['a label that is a heading', 'Owner:;Dana'],
     ['a legend', 'Key:;red means stale'],
   ])('skips %s above the header', (_name, titleRow) => {
-    expect(getRows(`${titleRow}\n\nkey;owner\nflag.a;Ana`)).toMatchObject([
-      { rowNumber: 4, key: 'flag.a', ownerName: 'Ana' },
+    expect(getRows(`${titleRow}\n\nkey;owner\nflag.a;Web`)).toMatchObject([
+      { rowNumber: 4, key: 'flag.a', ownerName: 'Web' },
     ]);
   });
 
@@ -84,12 +84,12 @@ describe('header', () => {
   });
 
   test('a file without a header is not imported', () => {
-    expect(getFileMessage('flag.a,Ana\nflag.b,Bo')).toContain('header: “flag.a” and “Ana”');
+    expect(getFileMessage('flag.a,Web\nflag.b,Ops')).toContain('header: “flag.a” and “Web”');
   });
 
   test('the chosen key column loses its own meaning', () => {
-    expect(getRows('owner,name\nAna,flag.a', { keyColumnIndex: 1 })).toMatchObject([
-      { key: 'flag.a', name: '', ownerName: 'Ana' },
+    expect(getRows('owner,name\nWeb,flag.a', { keyColumnIndex: 1 })).toMatchObject([
+      { key: 'flag.a', name: '', ownerName: 'Web' },
     ]);
   });
 });
@@ -135,4 +135,22 @@ describe('refusals', () => {
   ])('refuses %s', (_name, text, message) => {
     expect(getFileMessage(text)).toContain(message);
   });
+});
+
+test('a data row with words that are also headings does not replace a header without a key', () => {
+  const text = 'Toggle name,Who,Type\nnew_nav,web,release\nold_nav,web,feature';
+
+  expect(getResult(text)).toMatchObject({ status: 'needs_key_column', header: { rowNumber: 1 } });
+});
+
+test('a data row with several such words does not replace a header with a key', () => {
+  expect(getRows('key,notes,kind,group\nflag.a,owner,feature,team')).toMatchObject([
+    { key: 'flag.a' },
+  ]);
+});
+
+test('a date that may be year first is explained in the preview', () => {
+  expect(describeReadingNotes(getPreview('key,created\nflag.a,26/03/14'))).toBe(
+    'The last number of a date is read as its year: 26/03/14 is 26 Mar 2014.',
+  );
 });

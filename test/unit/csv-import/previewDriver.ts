@@ -1,4 +1,5 @@
 import { REFERENCE_DATE } from '../../../dev/sample-data/recordBuilders';
+import { previewCsvText } from '../../../dev/scripts/previewCsvText';
 import {
   describeQuestion,
   describeRefusal,
@@ -7,7 +8,6 @@ import {
 import type { Flag } from '../../../src/domain/records';
 import { NO_CORRECTIONS } from '../../../src/services/csv-import/importTypes';
 import type { ImportCorrections } from '../../../src/services/csv-import/importTypes';
-import { previewCsvText } from '../../../src/services/csv-import/previewImport';
 import { createRegister } from '../../support/createTestContext';
 
 type PreviewOptions = Partial<ImportCorrections> & { flags?: Flag[] };

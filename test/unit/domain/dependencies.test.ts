@@ -112,7 +112,7 @@ describe('findDependencyWarnings', () => {
     ['the dependent is removed', ['A>B'], [createRemovedFlag('A'), createFlag('B')]],
     ['one conflicting flag is at 0%', ['AxB'], [createFlag('B')]],
     ['one conflicting flag is removed', ['AxB'], [createRemovedFlag('B')]],
-  ])('is silent when %s', (_description, notations, flags) => {
+  ])('reports no warning when %s', (_description, notations, flags) => {
     expect(listWarnings(notations, flags)).toEqual([]);
   });
 });

@@ -52,7 +52,7 @@ describe('validateFlag', () => {
       'killSwitchNote kill_switch_note_too_short',
       { isKillSwitch: true, killSwitchNote: ' 123456789  ' },
     ],
-  ])('reports %s (case %#)', (expectedError, fields) => {
+  ])('reports %s for %p', (expectedError, fields) => {
     expect(findErrors(fields)).toEqual([expectedError]);
   });
 

@@ -11,7 +11,7 @@ import { getRelativeDate, scoreFlag } from '../../support/scoreFlag';
 const EXPIRED = { createdAt: getRelativeDate(-400), expiresAt: getRelativeDate(-1) };
 const KEPT = { rolloutPercent: 100, permanentState: 'keep_on' } as const;
 
-function recommend(
+function getActionForFlag(
   fields: Partial<Flag>,
   { isPermanent = false, passingPaths = ['on', 'off'] as BranchPath[] } = {},
 ) {
@@ -32,8 +32,8 @@ describe('getRecommendedAction', () => {
     ['test_on_path', {}, { passingPaths: [] }],
     ['test_off_path', {}, { passingPaths: ['on' as const] }],
     ['none', {}, {}],
-  ])('gives %s (case %#)', (expectedAction, fields, options) => {
-    expect(recommend(fields, options)).toBe(expectedAction);
+  ])('gives %s for %j and %j', (expectedAction, fields, options) => {
+    expect(getActionForFlag(fields, options)).toBe(expectedAction);
   });
 
   test('gives a removed flag nothing to do', () => {

@@ -1,5 +1,6 @@
 import { createDecision, createFlag } from '../../../dev/sample-data/recordBuilders';
 import { exportPacket } from '../../../src/services/packet/exportPacket';
+import { deleteAllData } from '../../../src/services/settingsService';
 import { createTestContext } from '../../support/createTestContext';
 import { JSON_REQUEST, PDF_REQUEST } from './packetBuilders';
 
@@ -12,9 +13,9 @@ function createFlags(flagCount: number) {
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  [JSON_REQUEST, 'FlagDocket-all-flags-2027-01-10.json', 'application/json', 'public.json'],
-  [PDF_REQUEST, 'FlagDocket-all-flags-2027-01-10.pdf', 'application/pdf', 'com.adobe.pdf'],
-])('export %# has a dated name, a MIME type and a UTI', async (request, title, mimeType, uti) => {
+  ['FlagDocket-all-flags-2027-01-10.json', JSON_REQUEST, 'application/json', 'public.json'],
+  ['FlagDocket-all-flags-2027-01-10.pdf', PDF_REQUEST, 'application/pdf', 'com.adobe.pdf'],
+])('%s is exported with its MIME type and UTI', async (title, request, mimeType, uti) => {
   const { context } = await createTestContext(RECORDS);
 
   expect(await exportPacket(context, request)).toEqual({
@@ -90,4 +91,20 @@ test('JSON over 64 MB in UTF-8 is refused, though it has fewer characters', asyn
     status: 'refused',
     message: expect.stringMatching(/only 64 MB can be restored\. Use a filter/),
   });
+});
+
+test('deleting all data during an export leaves no file', async () => {
+  const { context, device } = await createTestContext(RECORDS);
+  const { printToFile } = context.platform.pdfPrinter;
+  let deletion;
+  context.platform.pdfPrinter.printToFile = async (html) => {
+    deletion = deleteAllData(context);
+    await new Promise((resolve) => setTimeout(resolve, 10));
+    return printToFile(html);
+  };
+
+  await exportPacket(context, PDF_REQUEST);
+  await deletion;
+
+  expect(device.cachedFiles.size).toBe(0);
 });

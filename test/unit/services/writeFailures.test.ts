@@ -6,11 +6,11 @@ import {
   createDependency,
   createFlag,
 } from '../../../dev/sample-data/recordBuilders';
+import { previewCsvText } from '../../../dev/scripts/previewCsvText';
 import { openSqlJsConnection } from '../../../dev/scripts/sqlJsConnection';
 import { openSqliteRepository } from '../../../src/database/sqliteRepository';
 import { saveBranchTest } from '../../../src/services/branchTestService';
 import { commitImport } from '../../../src/services/csv-import/commitImport';
-import { previewCsvText } from '../../../src/services/csv-import/previewImport';
 import { recordDecision } from '../../../src/services/decisionService';
 import { addDependency, removeDependency } from '../../../src/services/dependencyService';
 import { changeFlagState, deleteFlag, saveFlag } from '../../../src/services/flagService';
@@ -73,7 +73,7 @@ async function openSampleRegister() {
 }
 
 /** Runs `write` without a fault, to learn its statement count and its result. */
-async function rehearseWrite(write) {
+async function runWriteWithoutFault(write) {
   const { connection, context, readState } = await openSampleRegister();
   const before = await readState();
   const firstIndex = connection.statements.length;
@@ -84,14 +84,14 @@ async function rehearseWrite(write) {
 
 describe.each(Object.entries(WRITES))('a %s', (_name, write) => {
   test('changes the database and the store alike', async () => {
-    const { before, after } = await rehearseWrite(write);
+    const { before, after } = await runWriteWithoutFault(write);
 
     expect(after.stored).not.toEqual(before.stored);
     expect(after.published).toEqual(after.stored);
   });
 
   test('that fails at any statement changes nothing, and a retry completes it', async () => {
-    const { statementCount, before, after } = await rehearseWrite(write);
+    const { statementCount, before, after } = await runWriteWithoutFault(write);
 
     for (let offset = 0; offset < statementCount; offset += 1) {
       const { connection, context, readState } = await openSampleRegister();

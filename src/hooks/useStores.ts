@@ -1,4 +1,5 @@
 /** A selector must return a value with a stable identity; see `registerSelectors`. */
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { FlagListState } from '../store/flagListStore';
@@ -9,6 +10,11 @@ import { useServiceContext } from './useServiceContext';
 
 export function useRegister<Value>(selector: (state: RegisterState) => Value): Value {
   return useStore(useServiceContext().stores.register, selector);
+}
+
+/** For views that go over every flag. They follow a save one render later, so the save paints first. */
+export function useDeferredRegister(): RegisterState {
+  return useDeferredValue(useRegister((state) => state));
 }
 
 export function useFlagList<Value>(selector: (state: FlagListState) => Value): Value {

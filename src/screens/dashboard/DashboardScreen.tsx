@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 
 import { BrandScreen } from '../../components/common/BrandScreen';
@@ -9,7 +8,7 @@ import { NoFlagsState } from '../../components/flags/NoFlagsState';
 import { COMMON_TEXT } from '../../constants/commonText';
 import { DASHBOARD_TEXT } from '../../constants/dashboardText';
 import { EMPTY_FLAG_FILTER } from '../../domain/flagFilter';
-import { useFlagList, useRegister } from '../../hooks/useStores';
+import { useDeferredRegister, useFlagList } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectDashboardSummary } from '../../store/registerSelectors';
 import { CountTiles } from './CountTiles';
@@ -17,8 +16,7 @@ import { NavigationHub } from './NavigationHub';
 import { SummaryCards } from './SummaryCards';
 
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactNode {
-  // Deferred, so that a save on a screen above this one is painted first.
-  const summary = useDeferredValue(useRegister(selectDashboardSummary));
+  const summary = selectDashboardSummary(useDeferredRegister());
   const setFilter = useFlagList((state) => state.setFilter);
   const isFocused = useIsFocused();
   const hasFlags = summary.totalCount > 0;

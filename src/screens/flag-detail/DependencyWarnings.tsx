@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { MessageBanner } from '../../components/common/MessageBanner';
 import { describeDependencyWarning } from '../../constants/flagDescriptions';
 import type { Flag } from '../../domain/records';
-import { useRegister } from '../../hooks/useStores';
+import { useDeferredRegister } from '../../hooks/useStores';
 import { selectFlagWarnings } from '../../store/registerSelectors';
 import { IncrementalList } from './IncrementalList';
 
 export function DependencyWarnings({ flag }: { flag: Flag }): ReactNode {
-  const warnings = useRegister((state) => selectFlagWarnings(state, flag.id));
+  const warnings = selectFlagWarnings(useDeferredRegister(), flag.id);
   return (
     <IncrementalList
       items={warnings}

@@ -11,7 +11,7 @@ import { COMMON_TEXT } from '../../constants/commonText';
 import { FLAG_LIST_TEXT } from '../../constants/flagListText';
 import { filterFlags } from '../../domain/flagFilter';
 import { sortFlags } from '../../domain/flagSort';
-import { useFlagList, useRegister, useSelection } from '../../hooks/useStores';
+import { useDeferredRegister, useFlagList, useSelection } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectScoredFlags } from '../../store/registerSelectors';
 import { FlagListToolbar } from './FlagListToolbar';
@@ -19,8 +19,7 @@ import { FlagRowList } from './FlagRowList';
 import { SelectionActions } from './SelectionActions';
 
 export function FlagListScreen({ navigation, route }: ScreenProps<'FlagList'>): ReactNode {
-  // Deferred, so that a save on a screen above this one is painted first.
-  const scoredFlags = useDeferredValue(useRegister(selectScoredFlags));
+  const scoredFlags = selectScoredFlags(useDeferredRegister());
   const sortOrder = useFlagList((state) => state.sortOrder);
   const filter = useDeferredValue(useFlagList((state) => state.filter));
   const sortedFlags = useMemo(() => sortFlags(scoredFlags, sortOrder), [scoredFlags, sortOrder]);

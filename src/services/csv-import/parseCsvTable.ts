@@ -47,11 +47,14 @@ function collectFilledRows(records: string[][]): CsvRow[] {
   return rows;
 }
 
-/** A data row can hold words such as "team". Only a key heading outranks an earlier row that is as wide. */
+/**
+ * A data row can hold words such as "team", so a row without a key heading may follow only titles:
+ * rows of one cell, or of fewer cells than it has.
+ */
 function canBeHeader(row: HeaderCandidate, index: number, rows: HeaderCandidate[]): boolean {
   return (
     row.score >= KEY_HEADING_SCORE ||
-    rows.slice(0, index).every(({ cellCount }) => cellCount < row.cellCount)
+    rows.slice(0, index).every(({ cellCount }) => cellCount === 1 || cellCount < row.cellCount)
   );
 }
 

@@ -1,4 +1,7 @@
 /** Drives the exported preview as a user does: by role and accessible name. */
+import { writeFile } from 'node:fs/promises';
+
+import { test } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
 import { REFERENCE_DATE } from '../../../dev/sample-data/recordBuilders';
@@ -45,11 +48,12 @@ export async function pickFile(
   fileName: string,
   content: string | Buffer,
 ) {
+  // A real file, because the page itself would have to decode a buffer.
+  const filePath = test.info().outputPath(fileName);
+  await writeFile(filePath, content);
   const chooser = page.waitForEvent('filechooser');
   await press(page, name);
-  await (
-    await chooser
-  ).setFiles({ name: fileName, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  await (await chooser).setFiles(filePath);
 }
 
 /** From the Dashboard, opens the detail of the flag with `key`. */

@@ -12,7 +12,11 @@ function startTimer(page: Page, selector: string, text?: string) {
         Array.from(document.querySelectorAll(selector)).some(
           (element) => (!text || element.textContent.includes(text)) && element.checkVisibility(),
         );
-      window['elapsedMs'] = new Promise((resolve) => {
+      window['elapsedMs'] = new Promise((resolve, reject) => {
+        setTimeout(
+          () => reject(new Error(`${selector} ${text ?? ''} was not displayed within 15 s`)),
+          15_000,
+        );
         const listeners = new AbortController();
         function start(event: Event) {
           listeners.abort();

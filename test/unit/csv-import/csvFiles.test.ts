@@ -24,7 +24,7 @@ describe('pickCsvFile', () => {
 
   test.each([
     ['UTF-16', Buffer.from('\ufeffkey\nflag.a', 'utf16le')],
-    ['Windows-1252', Buffer.from('key,owner\nflag.a,Zoë', 'latin1')],
+    ['Windows-1252', Buffer.from('key,owner\nflag.a,Équipe', 'latin1')],
     ['a workbook', Buffer.from('504b030414000600080000002100c8a3', 'hex')],
   ])('refuses %s', async (_name, bytes) => {
     expect(await pickRefusalMessage(bytes)).toMatch(/workbook.*CSV UTF-8/);

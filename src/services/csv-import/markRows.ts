@@ -1,6 +1,6 @@
 /** Merges each row with the stored flag of its key, and applies the editor's rules to the result. */
 import type { CalendarDate } from '../../domain/calendarDate';
-import { createDefaultFlagInput, normalizeFlagInput, validateFlag } from '../../domain/flagRules';
+import { createDefaultFlagInput, validateFlag } from '../../domain/flagRules';
 import type { Flag, FlagInput } from '../../domain/records';
 import { deriveCurrentValue, deriveRolloutPercent, isPartialRollout } from '../../domain/rollout';
 import { FLAG_FIELDS } from './csvColumns';
@@ -56,17 +56,16 @@ function getCreatedAtSource(
   return expiresAt && expiresAt < today ? 'expiry' : 'today';
 }
 
+/** The result is normalised, because cells are trimmed and their tags de-duplicated when parsed. */
 function mergeValues(
   values: Partial<FlagInput>,
   storedFlag: Flag | undefined,
   { today, defaultExpiryDays }: MarkingContext,
 ): FlagInput {
-  if (storedFlag) return normalizeFlagInput({ ...storedFlag, ...values });
+  if (storedFlag) return { ...storedFlag, ...values };
   const isCreatedAtExpiry = getCreatedAtSource(values, today) === 'expiry';
   const createdAt = (isCreatedAtExpiry ? values.expiresAt : values.createdAt) ?? today;
-  return normalizeFlagInput(
-    Object.assign(createDefaultFlagInput(createdAt, defaultExpiryDays), values),
-  );
+  return Object.assign(createDefaultFlagInput(createdAt, defaultExpiryDays), values);
 }
 
 function findChangedFields(storedFlag: Flag, input: FlagInput): FlagField[] {

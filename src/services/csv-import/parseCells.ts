@@ -1,6 +1,7 @@
 /** Turns the text of a row's cells into the values of flag fields. */
 import { ENVIRONMENT_LABELS } from '../../constants/labels';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { normalizeTags } from '../../domain/flagRules';
 import { CURRENT_VALUES, ENVIRONMENTS, PERMANENT_STATES } from '../../domain/records';
 import type { FlagInput } from '../../domain/records';
 import { normalizeWords } from './csvColumns';
@@ -81,7 +82,7 @@ const CELL_PARSERS: { [Field in FlagField]: CellParser<FlagInput[Field]> } = {
   ownerName: parseText,
   team: parseText,
   killSwitchNote: parseText,
-  tags: (text) => ({ value: text.split('|') }),
+  tags: (text) => ({ value: normalizeTags(text.split('|')) }),
   rolloutPercent: parseRollout,
   createdAt: parseCalendarDate,
   expiresAt: parseCalendarDate,
@@ -108,6 +109,7 @@ const CELL_PARSERS: { [Field in FlagField]: CellParser<FlagInput[Field]> } = {
 
 /** These repeat a few values down a column, so each distinct text is parsed once. */
 const CACHED_FIELDS: FlagField[] = [
+  'tags',
   'rolloutPercent',
   'currentValue',
   'environment',

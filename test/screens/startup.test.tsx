@@ -8,6 +8,7 @@ import { createInMemoryRepository } from '../fakes/inMemoryRepository';
 import { createRegister } from '../support/createTestContext';
 import { openFlag, press, renderApp, renderPlatform, runAndSettle } from '../support/screenDriver';
 
+const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
 const LAST_DAY_FLAG = createFlag('flag.a', { expiresAt: REFERENCE_DATE });
 
 function createPlatform() {
@@ -15,13 +16,11 @@ function createPlatform() {
 }
 
 async function returnToForeground() {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.filter(([event]) => event === 'change');
+  const listeners = addAppStateListener.mock.calls.filter(([event]) => event === 'change');
   await runAndSettle(() => listeners.forEach(([, listener]) => listener('active')));
 }
 
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+beforeEach(() => addAppStateListener.mockClear());
 
 describe('opening the database', () => {
   test('a failure is explained, and trying again opens the data', async () => {

@@ -7,6 +7,9 @@ import type { Page } from '@playwright/test';
 import { REFERENCE_DATE } from '../../../dev/sample-data/recordBuilders';
 import { matchFlagRow } from '../../support/matchFlagRow';
 
+/** The first launch generates and stores the dataset, which has up to 40,000 rows. */
+const DATASET_TIMEOUT_MS = 60_000;
+
 type Role = Parameters<Page['getByRole']>[0];
 
 export interface PreviewOptions {
@@ -22,7 +25,7 @@ export async function openPreview(page: Page, { dataset, fault }: PreviewOptions
   const parameters = new URLSearchParams(dataset ? { dataset } : {});
   if (dataset) {
     await page.goto(`/?${parameters}`);
-    await findControl(page, 'Settings').waitFor();
+    await findControl(page, 'Settings').waitFor({ timeout: DATASET_TIMEOUT_MS });
   }
   if (fault) parameters.set('fault', fault);
   if (fault || !dataset) await page.goto(`/?${parameters}`);

@@ -14,6 +14,7 @@ export const DECISION_TYPE_HINTS: Record<DecisionType, string> = {
 export const DECISION_FORM_TEXT = {
   title: 'Add decision',
   save: 'Save decision',
+  saved: 'Decision saved',
   type: 'Decision',
   rationale: 'Rationale',
   rationaleHint: 'Why, and on what evidence. A saved decision can’t be edited.',

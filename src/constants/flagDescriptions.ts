@@ -4,7 +4,7 @@ import type { DependencyWarning } from '../domain/dependencyWarnings';
 import type { RecommendedAction } from '../domain/recommendedAction';
 import type { Flag } from '../domain/records';
 import type { ScoredFlag } from '../domain/scoredFlag';
-import { STALE_SCORE_PARTS, calculateStaleScoreParts, getStaleBand } from '../domain/staleScore';
+import { calculateStaleScoreParts, getStaleBand } from '../domain/staleScore';
 import type { StaleScorePart } from '../domain/staleScore';
 import { formatCount } from '../utils/format';
 import { COMMON_TEXT } from './commonText';
@@ -48,14 +48,24 @@ export function describeScorePart(part: StaleScorePart, scoredFlag: ScoredFlag):
   }
 }
 
-/** The two parts that add the most points, as one line. */
+/** The parts that tell flags apart come before those that most flags share. */
+const REASON_ORDER: StaleScorePart[] = [
+  'expired',
+  'unowned',
+  'age',
+  'extremeRollout',
+  'untested',
+  'undecided',
+];
+const MIN_REASON_POINTS = 5;
+
+/** Two of the facts that raise the score, as one line. */
 export function describeMainScoreReasons(scoredFlag: ScoredFlag): string {
   const points = calculateStaleScoreParts(scoredFlag);
-  const reasons = STALE_SCORE_PARTS.filter((part) => points[part] > 0)
-    .sort((first, second) => points[second] - points[first])
+  const reasons = REASON_ORDER.filter((part) => points[part] >= MIN_REASON_POINTS)
     .slice(0, 2)
     .map((part) => describeScorePart(part, scoredFlag));
-  return reasons.join(' · ') || 'Nothing adds to its score';
+  return reasons.join(' · ') || describeScorePart('age', scoredFlag);
 }
 
 export interface ActionDescription {

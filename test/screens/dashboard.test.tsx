@@ -48,6 +48,12 @@ describe('Dashboard', () => {
     expect(screen.getByRole('button', { name: 'Expiring, 0 flags' })).toBeOnTheScreen();
   });
 
+  test('a stale flag is listed with the reasons that set it apart', async () => {
+    await renderApp({ flags: [createFlag('flag.a', { createdAt: getRelativeDate(-100) })] });
+
+    expect(screen.getByText('Expired 10 days ago · No owner')).toBeOnTheScreen();
+  });
+
   test('the decision form for the stalest flag is two taps away', async () => {
     await renderApp(createSampleRecords(REFERENCE_DATE));
 

@@ -95,6 +95,15 @@ describe('decision form', () => {
     expect((await repository.readRegister()).decisions).toHaveLength(1);
   });
 
+  test('saving is confirmed', async () => {
+    await openDecisionForm();
+    await press('Other', 'radio');
+
+    await press('Save decision');
+
+    expect(screen.getByText('Decision saved')).toBeOnTheScreen();
+  });
+
   test('the saved decision shows in the flag’s Log tab', async () => {
     await openDecisionForm();
     await press('Other', 'radio');

@@ -43,5 +43,5 @@ export function LimitationNotice(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  check: { flexGrow: 1, flexBasis: 148 },
+  check: { minWidth: 155, maxWidth: '100%' },
 });

@@ -38,7 +38,12 @@ export function DecisionFormScreen({ route }: ScreenProps<'DecisionForm'>): Reac
   const form = useValidatedForm({
     initialValues,
     findErrors: (values) => toFieldErrors(validateDecision(flag, toDecisionInput(values), today)),
-    save: (values) => recordDecision(context, flag.id, toDecisionInput(values)),
+    save: async (values) => {
+      await recordDecision(context, flag.id, toDecisionInput(values));
+      context.stores.toast
+        .getState()
+        .showToast({ tone: 'success', message: DECISION_FORM_TEXT.saved });
+    },
   });
 
   const input = toDecisionInput(form.values);

@@ -15,8 +15,8 @@ import { TextAction } from './TextAction';
 
 const SUCCESS_TIMEOUT_MS = 3000;
 
-/** Clears a screen's footer and the round add button. */
-const BOTTOM_OFFSET = 84;
+/** Clears a screen's footer with its note, and the round add button. */
+const BOTTOM_OFFSET = 106;
 
 export function ToastHost({ isInDialog = false }: { isInDialog?: boolean }): ReactNode {
   const styles = useStyles();

@@ -42,10 +42,12 @@ export function TargetStateOptions({
   onChange,
   moveFields,
 }: TargetStateOptionsProps): ReactNode {
+  // A removed flag has one move, which the blocked ones would push off a small screen.
+  const targets = flag.lifecycle === 'removed' ? (['cleanup_pending'] as const) : LIFECYCLE_STATES;
   return (
     <FieldFrame error={error}>
       <View role="radiogroup" aria-label={CHANGE_STATE_TEXT.states} style={layoutStyles.stack}>
-        {LIFECYCLE_STATES.map((target) => {
+        {targets.map((target) => {
           const isMove = target !== flag.lifecycle;
           return (
             <Fragment key={target}>
